@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+// Only production bundles use this file; dev/ has its own. Expo inlines the URL into the bundle.
+const proxyUrl = process.env.EXPO_PUBLIC_PROXY_URL ?? '';
+if (!/^https:\/\/\S+$/.test(proxyUrl) || !URL.canParse(proxyUrl)) {
+  throw new Error(
+    `EXPO_PUBLIC_PROXY_URL must be the https URL of the search proxy: value="${proxyUrl}". ` +
+      'For development, run "npm run dev".',
+  );
+}
+
+module.exports = getDefaultConfig(__dirname);
