@@ -18,7 +18,7 @@ export interface ZipRecord extends Coordinates {
 }
 
 // Fixed-width rows, sorted by ZIP: ZIP, coordinates, index into the city table.
-const ZIP_LENGTH = 5;
+export const ZIP_LENGTH = 5;
 const CITY_INDEX_OFFSET = ZIP_LENGTH + COORDINATES_WIDTH;
 const ROW_WIDTH = CITY_INDEX_OFFSET + INTEGER_WIDTH;
 

@@ -18,10 +18,14 @@ function groupById<Row>(rows: Row[], getId: (row: Row) => string): Map<string, R
   return groups;
 }
 
+/** Restores the capitals and punctuation that postal names lack. */
 function formatName(name: string): string {
   return name
     .replace(/\b(Saint|St) /, 'St. ')
-    .replace(/\bMc ?(\w)/, (_, initial: string) => `Mc${initial.toUpperCase()}`);
+    .replace(/\b(Afb|Jber|Jbphh|Jbsa|Mcbh|Usaf)\b/, (acronym) => acronym.toUpperCase())
+    .replace(/\bMc ?(\w)/, (_, initial: string) => `Mc${initial.toUpperCase()}`)
+    .replace(/\b([DO]) (?=[A-Z][a-z])/, "$1'")
+    .replace(/'S\b/, "'s");
 }
 
 /** Returns the ZIP with the least total distance to the others. */
@@ -50,7 +54,7 @@ export function mergeCities(cities: CityRecord[], zips: ZipRecord[]): CityRecord
     const cityNearZips = candidates.find((city) =>
       cityZips.some((zip) => calculateDistanceMi(city, zip) <= MAX_ZIP_TO_CITY_DISTANCE_MI),
     );
-    const city = cityNearZips ?? candidates[0] ?? createPostalCity(cityZips);
+    const city = (cityZips.length === 0 ? candidates[0] : cityNearZips) ?? createPostalCity(cityZips);
     return { ...city, name: formatName(city.name) };
   });
 }

@@ -1,0 +1,2 @@
+export { classifyLocationQuery, findLocations, type SearchLocation } from './findLocations';
+export { resolveStateCode } from './resolveStateCode';
