@@ -1,0 +1,62 @@
+import KDBush from 'kdbush';
+import {
+  calculateDistanceMi,
+  MILES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '@/domain/geo/distance';
+
+const FIRST_RING_RADIUS_MI = 1;
+const RING_GROWTH_FACTOR = 2;
+/** Covers the rounding of distances to 0.1 mile. */
+const BOUNDING_BOX_MARGIN_MI = 0.1;
+
+export interface Neighbor<Item> {
+  item: Item;
+  distanceMi: number;
+}
+
+/** Finds items by distance. It does not wrap at the 180th meridian, which is over 100 miles from any ZIP. */
+export class SpatialIndex<Item extends Coordinates> {
+  private readonly tree: KDBush;
+
+  constructor(private readonly items: readonly Item[]) {
+    this.tree = new KDBush(items.length);
+    for (const item of items) {
+      this.tree.add(item.lon, item.lat);
+    }
+    this.tree.finish();
+  }
+
+  /** Returns, unsorted, the items that pass `predicate` and whose rounded distance is at most `radiusMi`. */
+  findWithin(origin: Coordinates, radiusMi: number, predicate?: (item: Item) => boolean): Neighbor<Item>[] {
+    const { lat, lon } = origin;
+    const latSpan = (radiusMi + BOUNDING_BOX_MARGIN_MI) / MILES_PER_DEGREE;
+    const lonSpan = latSpan / Math.cos(Math.min(90, Math.abs(lat) + latSpan) * RADIANS_PER_DEGREE);
+    const neighbors: Neighbor<Item>[] = [];
+    for (const index of this.tree.range(lon - lonSpan, lat - latSpan, lon + lonSpan, lat + latSpan)) {
+      const item = this.items[index];
+      if (!item || predicate?.(item) === false) continue;
+      const distanceMi = calculateDistanceMi(origin, item);
+      if (distanceMi <= radiusMi) neighbors.push({ item, distanceMi });
+    }
+    return neighbors;
+  }
+
+  /**
+   * Yields the result of `findWithin` in concentric rings, innermost first, so that a caller in a dense
+   * area can stop early. Items at the same rounded distance are in the same ring.
+   */
+  *iterateRings(
+    origin: Coordinates,
+    radiusMi: number,
+    predicate?: (item: Item) => boolean,
+  ): Generator<Neighbor<Item>[]> {
+    let innerMi = -1;
+    while (innerMi < radiusMi) {
+      const outerMi = Math.min(radiusMi, Math.max(FIRST_RING_RADIUS_MI, innerMi * RING_GROWTH_FACTOR));
+      yield this.findWithin(origin, outerMi, predicate).filter(({ distanceMi }) => distanceMi > innerMi);
+      innerMi = outerMi;
+    }
+  }
+}
