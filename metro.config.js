@@ -9,4 +9,9 @@ if (!/^https:\/\/\S+$/.test(proxyUrl) || !URL.canParse(proxyUrl)) {
   );
 }
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// Metro's transform cache ignores environment variables, and would reuse the URL of an earlier build.
+config.cacheVersion = proxyUrl;
+
+module.exports = config;
