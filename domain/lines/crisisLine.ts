@@ -23,9 +23,10 @@ export const TIME_ZONES = [
 ] as const;
 export type TimeZone = (typeof TIME_ZONES)[number];
 
+/** A mismatch aborts validation, so that the rules across fields only see well-formed values. */
 function createPatternSchema(pattern: RegExp, expectedFormat: string) {
   const error = `expected ${expectedFormat}`;
-  return z.string({ error }).regex(pattern, { error });
+  return z.string({ error }).regex(pattern, { error, abort: true });
 }
 
 /** Accepts a North American number in E.164 format, or a short code that matches `shortCodePattern`. */

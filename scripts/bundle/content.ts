@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { validateFile } from './faults';
+import { isObject, validateFile } from './faults';
 import { readJsonFile, writeJsonFile, type JsonFile } from './jsonFile';
 import { directoryBundleSchema, manifestSchema, type DirectoryBundle } from '@/domain/lines/bundle';
 
@@ -27,8 +27,15 @@ export interface Content {
   bundleFile: JsonFile;
 }
 
+function sortKeys(_key: string, value: unknown): unknown {
+  return isObject(value) && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)))
+    : value;
+}
+
+/** Returns a checksum that does not depend on the order of object keys. */
 export function calculateChecksum(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('hex');
+  return createHash('sha256').update(JSON.stringify(value, sortKeys)).digest('hex');
 }
 
 /** Throws a `ContentError` when a file is not valid JSON or does not match its schema. */

@@ -2,13 +2,18 @@ import { calculateChecksum, type Content } from './content';
 import { ContentError } from './contentError';
 import { formatFault } from './faults';
 import { findLineIssues } from './lineRules';
-import { findMissingTranslations, findTranslationIssues, findUnusedKeys } from './translationRules';
+import {
+  findMarkupIssues,
+  findMissingTranslations,
+  findTranslationIssues,
+  findUnusedKeys,
+} from './translationRules';
 import { findEditedLines, isVerificationExpired, MAX_VERIFICATION_AGE_DAYS } from './verification';
 import { REFERRAL_LINE_ID } from '@/constants/hotlines';
 import { MAX_BUNDLE_BYTES } from '@/domain/lines/bundle';
 import type { BundleIssue } from '@/domain/lines/bundleRules';
 
-export interface Warning {
+interface Warning {
   title: string;
   items: string[];
   /** True when `--require-verified` fails on this warning. */
@@ -46,6 +51,7 @@ export function assertNoFaults(content: Content): void {
     ...findFileIssues(content),
     ...findLineIssues(content.bundle.lines),
     ...findVerificationIssues(content),
+    ...findMarkupIssues(content.bundle),
     ...findTranslationIssues(content.bundle),
   ].map((issue) => formatFault(content.bundleFile, issue));
   if (faults.length > 0) {

@@ -6,7 +6,7 @@ import type { BundleIssue } from '@/domain/lines/bundleRules';
 
 const VOICE_FIELDS: PropertyKey[] = ['phone', 'alternatePhones', 'tty'];
 
-function isObject(value: unknown): value is Record<PropertyKey, unknown> {
+export function isObject(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null;
 }
 

@@ -13,7 +13,7 @@ const SYNTAX_FAULTS: [pattern: RegExp, cause: string][] = [
   [/[:,[]\s*,|:\s*[\]}]/, 'value is missing; write null when there is none'],
 ];
 
-export interface SyntaxFault {
+interface SyntaxFault {
   /** The character offset of the fault. */
   offset: number;
   cause: string;

@@ -7,6 +7,8 @@ import { findPlaceholderNames } from '@/domain/lines/placeholders';
 /** Three digits in any script, which may be separated. An age has two at most. */
 const PHONE_DIGITS_PATTERN = /\p{Nd}{3}|\p{Nd}[-. ]\p{Nd}[-. ]\p{Nd}/u;
 
+const MARKUP_PATTERN = /\p{Cc}|<\/?[a-z][^>]*>|&#?\w+;|\*\*|`|\]\(/iu;
+
 /** Names are proper nouns and need English only. */
 function listTranslatableKeys({ descriptionKey, eligibilityKey }: CrisisLine): string[] {
   return eligibilityKey === null ? [descriptionKey] : [descriptionKey, eligibilityKey];
@@ -33,6 +35,16 @@ function describeTextFault(line: CrisisLine, text: string, englishText: string):
   return actual === expected
     ? null
     : `placeholders and numbers (${actual}) differ from English (${expected}); correct or delete this translation`;
+}
+
+/** The app shows text as it is written, so pasted formatting would appear on a card. */
+export function findMarkupIssues({ translations }: DirectoryBundle): BundleIssue[] {
+  const message = 'contains HTML, Markdown, a line break or a control character; use plain text';
+  return LOCALES.flatMap((locale) =>
+    Object.entries(translations[locale] ?? {})
+      .filter(([, text]) => MARKUP_PATTERN.test(text))
+      .map(([key]) => ({ path: ['translations', locale, key], message })),
+  );
 }
 
 export function findTranslationIssues({ lines, translations }: DirectoryBundle): BundleIssue[] {
