@@ -36,7 +36,7 @@ export const directoryBundleSchema = z
 
 export type DirectoryBundle = z.infer<typeof directoryBundleSchema>;
 
-export interface LineText {
+interface LineText {
   name: string;
   description: string;
   eligibility: string | null;

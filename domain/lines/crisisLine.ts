@@ -5,7 +5,7 @@ export const CHANNELS = ['call', 'text', 'chat'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
 /** The field of a line that holds the number or URL of each channel. */
-export const CHANNEL_FIELDS = { call: 'phone', text: 'sms', chat: 'chatUrl' } as const;
+const CHANNEL_FIELDS = { call: 'phone', text: 'sms', chat: 'chatUrl' } as const;
 
 /** Indexed like `Date.prototype.getDay`. */
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { WEEKDAYS, type Schedule, type WeeklySchedule } from './crisisLine';
 import { toLocalTime, toTimestamp } from './timeZone';
 
-export type OpenStatus =
+type OpenStatus =
   { kind: 'always' } | { kind: 'open' } | { kind: 'closed'; nextOpening: Date } | { kind: 'unknown' };
 
 /** Yesterday's interval can run overnight, and a daylight saving transition can skip one week's interval. */

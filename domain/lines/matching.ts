@@ -3,14 +3,14 @@ import { CHANNELS, type CrisisLine } from './crisisLine';
 import { getOpenStatus } from './hours';
 import { LIFELINE } from '@/constants/hotlines';
 
-export interface UrgentLineCriteria {
+interface UrgentLineCriteria {
   situation: Situation;
   flags: readonly AudienceFlag[];
   /** Null when the user's state is unknown. */
   stateCode: string | null;
 }
 
-export interface UrgentLines {
+interface UrgentLines {
   nationalLines: CrisisLine[];
   stateLines: CrisisLine[];
 }
