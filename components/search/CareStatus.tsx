@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import type { CareFieldsProps } from './CareFilterFields';
+import { SearchError } from './SearchError';
+import { SearchProgress } from './SearchProgress';
+import { LineCard } from '@/components/crisis/LineCard';
+import { Button } from '@/components/ui/Button';
+import { StatusView } from '@/components/ui/StatusView';
+import { REFERRAL_LINE_ID } from '@/constants/hotlines';
+import { MAX_RADIUS_MI } from '@/constants/search';
+import { hasCareFilters, UNFILTERED_CARE_CRITERIA } from '@/domain/searchCriteria';
+import { useLine } from '@/hooks/useBundle';
+import type { ListingSearch } from '@/hooks/useListingSearch';
+
+interface CareStatusProps extends CareFieldsProps {
+  search: ListingSearch;
+  onEditSearch: () => void;
+}
+
+function ReferralLineCard() {
+  const line = useLine(REFERRAL_LINE_ID);
+  return line && <LineCard line={line} />;
+}
+
+/** The state of the care search, shown between its summary and the listings. */
+export function CareStatus({ search, criteria, onChange, onEditSearch }: CareStatusProps) {
+  const { t } = useTranslation();
+  const { status, listings } = search;
+
+  if (status === 'offline' || status === 'unreachable' || status === 'rateLimited') {
+    return (
+      <>
+        <SearchError failure={status} search={search} />
+        <ReferralLineCard />
+      </>
+    );
+  }
+  if (status !== 'success' || listings.length > 0) {
+    return <SearchProgress search={search} callAheadDescription={t('care.callAheadDescription')} />;
+  }
+  if (criteria.radiusMi < MAX_RADIUS_MI) {
+    const expandSearchRadius = () => onChange({ radiusMi: MAX_RADIUS_MI });
+    return (
+      <StatusView icon="map" title={t('care.emptyTitle')} description={t('care.emptyDescription')}>
+        <Button
+          isFilled
+          label={t('care.expandRadius', { miles: MAX_RADIUS_MI })}
+          onPress={expandSearchRadius}
+        />
+        <Button label={t('care.changeSearch')} onPress={onEditSearch} />
+      </StatusView>
+    );
+  }
+  const hasFilters = hasCareFilters(criteria);
+  return (
+    <>
+      <StatusView icon="map" title={t('care.emptyTitle')} description={t('care.emptyAtMaxDescription')}>
+        {hasFilters && (
+          <Button
+            isFilled
+            label={t('care.removeFilters')}
+            onPress={() => onChange(UNFILTERED_CARE_CRITERIA)}
+          />
+        )}
+        <Button isFilled={!hasFilters} label={t('care.changeSearch')} onPress={onEditSearch} />
+      </StatusView>
+      <ReferralLineCard />
+    </>
+  );
+}

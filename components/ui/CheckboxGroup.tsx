@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { OptionRow, type Option } from './OptionRow';
+import { commonStyles } from '@/styles/common';
+
+interface CheckboxGroupProps<Value> {
+  options: Option<Value>[];
+  selectedValues: Value[];
+  /** Receives the selected values in the order of `options`. */
+  onChange: (selectedValues: Value[]) => void;
+  /** Puts short options side by side. */
+  isCompact?: boolean;
+}
+
+export function CheckboxGroup<Value extends string>({
+  options,
+  selectedValues,
+  onChange,
+  isCompact,
+}: CheckboxGroupProps<Value>) {
+  function toggleValue(toggledValue: Value): void {
+    const isSelectedAfterToggle = (value: Value) =>
+      selectedValues.includes(value) !== (value === toggledValue);
+    onChange(options.map(({ value }) => value).filter(isSelectedAfterToggle));
+  }
+
+  return (
+    <View style={isCompact ? commonStyles.wrappingRow : commonStyles.compactStack}>
+      {options.map(({ value, ...option }) => (
+        <OptionRow
+          key={value}
+          {...option}
+          role="checkbox"
+          isChecked={selectedValues.includes(value)}
+          onPress={() => toggleValue(value)}
+          style={isCompact && styles.compactOption}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactOption: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
+});

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { useClipboard } from '@/hooks/useClipboard';
+
+export function CopyButton({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const { isCopied, copyText } = useClipboard(text);
+  return (
+    <IconButton
+      icon={isCopied ? 'check' : 'copy'}
+      color={isCopied ? 'positive' : 'link'}
+      accessibilityLabel={t('common.actionFor', { action: t('common.copy'), name: text })}
+      onPress={copyText}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import type { IconName } from './iconSet';
+import { useAccent } from '@/hooks/useAccent';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getAccentTint } from '@/styles/colors';
+import { commonStyles } from '@/styles/common';
+import { radii, sizes, spacing } from '@/styles/layout';
+
+interface StatusViewProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  description: string;
+}
+
+/** An empty or error state. `children` are its next actions. */
+export function StatusView({ icon, title, description, children }: StatusViewProps) {
+  const accent = useAccent();
+  const circleStyle = [styles.circle, { backgroundColor: getAccentTint(accent, 'decoration') }];
+  useAnnouncement(title);
+
+  return (
+    <View style={[commonStyles.stack, styles.container]}>
+      <View style={circleStyle}>
+        <View style={circleStyle}>
+          <Icon name={icon} color={accent} size={sizes.iconHero} />
+        </View>
+      </View>
+      <Text variant="section" color="heading" isHeading isCentered>
+        {title}
+      </Text>
+      <Text isCentered>{description}</Text>
+      <View style={[commonStyles.compactStack, styles.actions]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  circle: { alignSelf: 'center', padding: spacing.lg + spacing.xs, borderRadius: radii.full },
+  actions: { marginTop: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import type { View } from 'react-native';
+import type { AppServices } from '@/services/appServices';
+import type { FileStorage } from '@/services/fileStorage';
+import { createStore } from '@/utils/store';
+
+const FILE_KEY_PREFIX = 'file/';
+
+/** The last thing that a phone would have opened. The preview displays it and opens nothing. */
+export const externalActionStore = createStore<{ target: string | null }>({ target: null });
+
+/** Returns the `fontScale` query parameter of the page's first URL, or 1. */
+export function getPreviewFontScale(): number {
+  const [navigation] = performance.getEntriesByType('navigation');
+  return Number(new URL(navigation?.name ?? window.location.href).searchParams.get('fontScale') ?? 1);
+}
+
+function displayTarget(target: string): Promise<void> {
+  externalActionStore.updateState({ target });
+  return Promise.resolve();
+}
+
+const localFileStorage: FileStorage = {
+  readFile: (fileName) => {
+    const content = localStorage.getItem(FILE_KEY_PREFIX + fileName);
+    return content === null
+      ? Promise.reject(new Error(`File not found: fileName=${fileName}`))
+      : Promise.resolve(content);
+  },
+  writeFile: (fileName, content) =>
+    Promise.resolve(localStorage.setItem(FILE_KEY_PREFIX + fileName, content)),
+  deleteFile: (fileName) => Promise.resolve(localStorage.removeItem(FILE_KEY_PREFIX + fileName)),
+  listFileNames: () =>
+    Promise.resolve(
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(FILE_KEY_PREFIX))
+        .map((key) => key.slice(FILE_KEY_PREFIX.length)),
+    ),
+};
+
+function focusElement(view: View): void {
+  // A browser has one focus for the keyboard and the screen reader, so typing takes precedence.
+  if (document.activeElement?.matches('input, textarea')) return;
+  const element = view as unknown as HTMLElement;
+  element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
+
+/** Replacements for the phone capabilities that a browser lacks. */
+export const previewServices: Omit<AppServices, 'proxyUrl'> = {
+  fileStorage: localFileStorage,
+  openUrl: displayTarget,
+  openWebPage: displayTarget,
+  shareText: displayTarget,
+  moveAccessibilityFocus: focusElement,
+  useFontScale: getPreviewFontScale,
+};
