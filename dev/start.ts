@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { startStubServer } from './stubs/stubServer';
 import { parseConfig } from '@/proxy/config';
+import { startStubServer } from './stubs/stubServer';
 
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 /** Lets Expo start with no internet connection. The caller's environment overrides these. */

@@ -16,13 +16,23 @@ async function startProxy(): Promise<void> {
     trustedProxies: config.TRUST_PROXY,
   });
 
+  // A kept-alive connection would otherwise delay the exit until its idle timeout.
+  let isClosing = false;
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('Connection', 'close');
+    done();
+  });
   // Fastify runs this hook after the requests in progress are answered.
   server.addHook('onClose', () => {
     locator.close();
     register.close();
   });
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => void server.close());
+    process.once(signal, () => {
+      isClosing = true;
+      logger.info('Shutting down');
+      void server.close();
+    });
   }
 
   await server.listen({ host: config.HOST, port: config.PORT });

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import directoryBundle from '@/content/directory-bundle.json';
 import type { FastifyInstance } from 'fastify';
 import type { StubMode } from './modes';
-import directoryBundle from '@/content/directory-bundle.json';
 
 /** The malformed version is the higher, so that an app that took the newer bundle still downloads it. */
 const BUNDLES_BY_MODE: Partial<Record<StubMode, { version: number; lines: unknown }>> = {

@@ -1,5 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createServer } from '@/proxy/server';
+import { LocatorSource } from '@/proxy/sources/locator/locatorSource';
+import { RegisterSource } from '@/proxy/sources/register/registerSource';
 import cors from '@fastify/cors';
 import { pino } from 'pino';
 import { z } from 'zod';
@@ -8,9 +11,6 @@ import { addModeHooks } from './modeHooks';
 import { STUB_MODES, type StubMode } from './modes';
 import { createRegisterStub } from './registerStub';
 import { sendJson, startSourceStub } from './sourceStub';
-import { createServer } from '@/proxy/server';
-import { LocatorSource } from '@/proxy/sources/locator/locatorSource';
-import { RegisterSource } from '@/proxy/sources/register/registerSource';
 
 /** Longer than the app's timeout. */
 const DEFAULT_SLOW_DELAY_MS = 12_000;

@@ -1,12 +1,7 @@
-/** Resolves when `promise` does or at the epoch time `deadlineAt`, whichever is first. */
-export async function waitWithDeadline(promise: Promise<unknown>, deadlineAt: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const deadline = new Promise((resolve) => {
-    timer = setTimeout(resolve, Math.max(0, deadlineAt - Date.now()));
+/** Settles when `promise` does, or resolves at the epoch time `deadlineAt` if that is earlier. */
+export function waitWithDeadline(promise: Promise<unknown>, deadlineAt: number): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, Math.max(0, deadlineAt - Date.now()));
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
-  try {
-    await Promise.race([promise, deadline]);
-  } finally {
-    clearTimeout(timer);
-  }
 }
