@@ -20,7 +20,7 @@ export function useContactButtons() {
   }
 
   function getAccessibilityLabel(action: string, name: string | null): string {
-    return name === null ? action : t('common.actionFor', { action, name });
+    return name === null ? action : t('common.labelledValue', { label: action, value: name });
   }
 
   function buildCallButton(target: CallTarget, name: string | null) {

@@ -11,7 +11,7 @@ export function useDirectionsButton({ name, directionsAddress }: ListingSnapshot
   return {
     icon: 'map',
     label,
-    accessibilityLabel: t('common.actionFor', { action: label, name }),
+    accessibilityLabel: t('common.labelledValue', { label, value: name }),
     onPress: () => openDirections(directionsAddress),
   } as const;
 }

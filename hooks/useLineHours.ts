@@ -51,7 +51,7 @@ export function useLineHours() {
       ]);
     }
     const rows = [...channelNamesByHours].map(([scheduleText, channelNames]) =>
-      t('common.actionFor', { action: joinParts(channelNames), name: scheduleText }),
+      t('common.labelledValue', { label: joinParts(channelNames), value: scheduleText }),
     );
     return rows.length > 0 ? rows.join('\n') : hours;
   }

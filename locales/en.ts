@@ -16,7 +16,7 @@ export const translation = {
     copied: 'Copied',
     copyFailed: "Couldn't copy. Try again.",
     step: 'Step {{step}} of {{total}}',
-    actionFor: '{{action}}: {{name}}',
+    labelledValue: '{{label}}: {{value}}',
     neverStored: 'Your answers are never stored.',
   },
   contact: {
@@ -96,13 +96,13 @@ export const translation = {
     description: "An overdose is a medical emergency, even if you're not sure.",
     self: {
       getCompany: 'Get someone to stay with you.',
-      naloxone: 'If you have naloxone (Narcan), keep it close and tell them. It reverses opioids.',
+      naloxone: 'If you have naloxone (Narcan), show that person where it is. It reverses opioids.',
       stayOnCall: 'Lie on your side, and stay on the call until help arrives.',
     },
     other: {
       naloxone: 'Give naloxone (Narcan) if you have it. It reverses opioids.',
       position: 'Keep them awake and breathing. Lay them on their side.',
-      notBreathing: "If they're not breathing, tell {{emergency}}. They will guide you.",
+      notBreathing: "If they're not breathing, say so. {{emergency}} will guide you.",
       stay: 'Stay with them until help arrives.',
     },
     source: 'Based on guidance from the CDC',
@@ -211,7 +211,7 @@ export const translation = {
     title: 'What works for you?',
     where: 'Where',
     radius: 'How far',
-    paymentDescription: 'Optional. Sliding fee means the price depends on income.',
+    paymentDescription: 'Optional. A sliding fee is based on your income.',
     providerType: 'Type of provider',
     providerTypeRequired: 'Choose at least one type of provider.',
     providerTypes: {

@@ -44,7 +44,7 @@ export function LineStatus({ line }: { line: CrisisLine }) {
       {CHANNELS.map((channel) => {
         const channelLabel = getClosedLabel(channel);
         if (channelLabel === null || channelLabel === closedLabel) return null;
-        const message = t('common.actionFor', { action: t(`contact.${channel}`), name: channelLabel });
+        const message = t('common.labelledValue', { label: t(`contact.${channel}`), value: channelLabel });
         return <InlineNote key={channel} icon="clock" color="warning" message={message} />;
       })}
     </>

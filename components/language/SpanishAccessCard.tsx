@@ -11,7 +11,7 @@ export function SpanishAccessCard() {
   const { call, text, chat } = useContactButtons().buildLifelineButtons(true);
   const { phoneMenuKey: key, smsKeyword: keyword } = LIFELINE.spanishAccess;
   const title = t('languageHelp.spanishTitle');
-  const chatLabel = t('common.actionFor', { action: chat.accessibilityLabel, name: title });
+  const chatLabel = t('common.labelledValue', { label: chat.accessibilityLabel, value: title });
   return (
     <Card>
       <CardTitle>{title}</CardTitle>

@@ -27,7 +27,7 @@ export function NoteEditor({ item, name }: { item: SavedItem; name: string }) {
       <TextField
         multiline
         icon="edit"
-        accessibilityLabel={t('common.actionFor', { action: t('saved.note'), name })}
+        accessibilityLabel={t('common.labelledValue', { label: t('saved.note'), value: name })}
         placeholder={t('saved.notePlaceholder')}
         value={item.note}
         onChangeText={changeNote}

@@ -25,7 +25,7 @@ function SavedItemControls({ item, name }: { item: SavedItem; name: string }) {
       <Button
         icon="trash"
         label={label}
-        accessibilityLabel={t('common.actionFor', { action: label, name })}
+        accessibilityLabel={t('common.labelledValue', { label, value: name })}
         onPress={() => removeItem(item)}
       />
     </>

@@ -9,7 +9,7 @@ export function CopyButton({ text }: { text: string }) {
     <IconButton
       icon={isCopied ? 'check' : 'copy'}
       color={isCopied ? 'positive' : 'link'}
-      accessibilityLabel={t('common.actionFor', { action: t('common.copy'), name: text })}
+      accessibilityLabel={t('common.labelledValue', { label: t('common.copy'), value: text })}
       onPress={copyText}
     />
   );

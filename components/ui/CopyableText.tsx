@@ -17,7 +17,7 @@ export function CopyableText({ text }: { text: string }) {
       <TextButton
         icon={isCopied ? 'check' : 'copy'}
         label={t(isCopied ? 'common.copied' : 'common.copy')}
-        accessibilityLabel={t('common.actionFor', { action: t('common.copy'), name: text })}
+        accessibilityLabel={t('common.labelledValue', { label: t('common.copy'), value: text })}
         onPress={copyText}
       />
     </View>
