@@ -9,12 +9,12 @@ const IMAGE_SIZE_PX = 1024;
 /** Android masks an adaptive icon to as little as the central 61% of its canvas. */
 const ADAPTIVE_MARK_SCALE = 0.5;
 
-const GLOW = `
-  <radialGradient id="glow" cy="0.45" r="0.65">
-    <stop offset="0" stop-color="${accents.lifeline}" stop-opacity="0.2" />
-    <stop offset="1" stop-color="${accents.lifeline}" stop-opacity="0" />
+const GRADIENT_BACKGROUND = `
+  <radialGradient id="gradient" cy="0.45" r="0.65">
+    <stop offset="0" stop-color="${colors.feedbackSurface}" />
+    <stop offset="1" stop-color="${colors.background}" />
   </radialGradient>
-  <rect width="100%" height="100%" fill="url(#glow)" />`;
+  <rect width="100%" height="100%" fill="url(#gradient)" />`;
 
 /** `scale` is the mark's size as a fraction of the image's size. */
 function drawMark(color: string, scale: number): string {
@@ -27,12 +27,12 @@ function drawMark(color: string, scale: number): string {
     </svg>`;
 }
 
-function writeImage(fileName: string, content: string, background?: string): void {
+function writeImage(fileName: string, content: string): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}">${content}</svg>`;
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), new Resvg(svg, { background }).render().asPng());
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), new Resvg(svg).render().asPng());
 }
 
-writeImage('icon.png', GLOW + drawMark(accents.urgent, 0.72), colors.background);
+writeImage('icon.png', GRADIENT_BACKGROUND + drawMark(accents.urgent, 0.72));
 writeImage('adaptive-icon.png', drawMark(accents.urgent, ADAPTIVE_MARK_SCALE));
 writeImage('monochrome-icon.png', drawMark(textColors.heading, ADAPTIVE_MARK_SCALE));
 writeImage('splash.png', drawMark(accents.urgent, 0.8));
