@@ -49,6 +49,7 @@ export default function AboutRoute() {
       {SECTIONS.map(({ name, topics }) => (
         <Section key={name} title={t(`about.${name}Title`)}>
           <DetailList
+            isProse
             entries={topics.map(({ topic, icon }) => ({
               icon,
               label: t(`about.${topic}Label`),

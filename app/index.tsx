@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
 import { AllLinesLink } from '@/components/crisis/AllLinesLink';
 import { EmergencyBanner } from '@/components/crisis/EmergencyBanner';
 import { BrandHeader } from '@/components/shell/BrandHeader';
+import { Grid } from '@/components/ui/Grid';
 import { NavigationTile } from '@/components/ui/NavigationTile';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useGuardedRouter } from '@/hooks/useGuardedRouter';
-import { commonStyles } from '@/styles/common';
 
 const PATHS = [
   { name: 'urgent', icon: 'lifebuoy' },
@@ -38,7 +38,7 @@ export default function HomeRoute() {
         />
       ))}
       <EmergencyBanner reason="general" />
-      <View style={commonStyles.wrappingRow}>
+      <Grid columnCount={LINKS.length}>
         {LINKS.map(({ name, icon }) => (
           <NavigationTile
             key={name}
@@ -49,7 +49,7 @@ export default function HomeRoute() {
             onPress={() => pushRoute(`/${name}`)}
           />
         ))}
-      </View>
+      </Grid>
       <AllLinesLink />
     </ScrollScreen>
   );

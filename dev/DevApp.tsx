@@ -1,3 +1,6 @@
+import { ServicesContext } from '@/hooks/useServices';
+import { deviceServices, type AppServices } from '@/services/appServices';
+import { commonStyles } from '@/styles/common';
 import { ExpoRoot } from 'expo-router';
 import { Fragment, useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -7,9 +10,6 @@ import { PreviewFrame } from './preview/PreviewFrame';
 import { previewServices } from './preview/previewServices';
 import { routeContext } from './routeContext';
 import { STUB_URL } from './stubUrl';
-import { ServicesContext } from '@/hooks/useServices';
-import { deviceServices, type AppServices } from '@/services/appServices';
-import { commonStyles } from '@/styles/common';
 
 const IS_BROWSER = Platform.OS === 'web';
 const Frame = IS_BROWSER ? PreviewFrame : Fragment;

@@ -1,13 +1,13 @@
-import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { z } from 'zod';
-import { STUB_MODES, type StubMode } from './stubs/modes';
-import { STUB_URL } from './stubUrl';
 import { sendRequest } from '@/services/httpClient';
 import { accents, colors, textColors } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { radii, spacing } from '@/styles/layout';
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import { STUB_URL } from './stubUrl';
+import { STUB_MODES, type StubMode } from './stubs/modes';
 
 const stubStatusSchema = z.object({ mode: z.enum(STUB_MODES), isSampleData: z.boolean() });
 type StubStatus = z.infer<typeof stubStatusSchema>;

@@ -15,6 +15,7 @@ export const sizes = {
   indicator: 24,
   border: 1,
   indicatorBorder: 2,
+  boldStroke: 3.5,
 } as const;
 
 /** The centered column, with gutters, that holds every screen's content. */

@@ -14,7 +14,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useLocaleOptions } from '@/hooks/useLocaleOptions';
 import { commonStyles } from '@/styles/common';
 
-/** Shows the English phrase that asks for an interpreter. A caregiver can choose another person's language. */
+/** Shows the English phrase that asks for an interpreter. In English and Spanish, the user chooses its language. */
 export function InterpreterCard() {
   const { t } = useTranslation();
   const { locale } = useDisplay();
@@ -26,6 +26,15 @@ export function InterpreterCard() {
   return (
     <Card isAccented style={commonStyles.stack}>
       <CardTitle>{t('languageHelp.interpreterTitle')}</CardTitle>
+      {!isInterpreterLocale(locale) && (
+        <Dropdown
+          icon="language"
+          title={t('languageHelp.chooseLanguage')}
+          options={options}
+          selectedValue={phraseLocale}
+          onChange={setPhraseLocale}
+        />
+      )}
       <Text variant="small">{t('languageHelp.interpreterDescription')}</Text>
       {INTERPRETER_PHRASES[phraseLocale].map(({ phrase, pronunciation }) => (
         <View key={phrase} style={[commonStyles.notice, commonStyles.compactStack]}>
@@ -38,13 +47,6 @@ export function InterpreterCard() {
         </View>
       ))}
       <CallButton isFilled target={{ phone: LIFELINE.number }} />
-      <Dropdown
-        icon="language"
-        title={t('languageHelp.chooseLanguage')}
-        options={options}
-        selectedValue={phraseLocale}
-        onChange={setPhraseLocale}
-      />
     </Card>
   );
 }

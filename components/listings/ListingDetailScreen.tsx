@@ -4,14 +4,15 @@ import { CallQuestions } from './CallQuestions';
 import { ListingDetails } from './ListingDetails';
 import { ListingNotes } from './ListingNotes';
 import { ListingSummaryRow } from './ListingSummaryRow';
-import { CallButton } from '@/components/crisis/CallButton';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
+import { Grid } from '@/components/ui/Grid';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TextButton } from '@/components/ui/TextButton';
 import { isUrgentListing } from '@/domain/listingNotes';
+import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useClipboard } from '@/hooks/useClipboard';
 import { useContactButtons } from '@/hooks/useContactButtons';
 import { useDirectionsButton } from '@/hooks/useDirectionsButton';
@@ -27,8 +28,8 @@ export function ListingDetailScreen({ listing, notes }: SelectedListing) {
   const { isCopied, copyText } = useClipboard(listing.address);
   const directionsButton = useDirectionsButton(listing);
   const saveButton = useSaveButton({ refType: 'listing', snapshot: listing });
-  const { instruction } = useContactButtons().buildCallButton(listing, null);
-  const sharedText = [listing.name, listing.address, instruction].join('\n');
+  const callButton = useContactButtons().buildCallButton(listing, listing.name);
+  const sharedText = [listing.name, listing.address, callButton.instruction].join('\n');
   const isUrgent = isUrgentListing(listing);
 
   return (
@@ -43,19 +44,22 @@ export function ListingDetailScreen({ listing, notes }: SelectedListing) {
       <ListingSummaryRow listing={listing} />
       <ScreenTitle title={listing.name} isLtr />
       <ListingNotes listing={listing} notes={notes} />
-      <CallButton isFilled size="large" target={listing} name={listing.name} />
-      <ButtonRow
-        buttons={[
-          directionsButton && { ...directionsButton, size: 'tile' },
-          {
-            size: 'tile',
-            icon: isCopied ? 'check' : 'copy',
-            label: t(isCopied ? 'common.copied' : 'listing.copyAddress'),
-            onPress: copyText,
-          },
-          { ...saveButton, size: 'tile' },
-        ]}
+      <Button
+        {...callButton}
+        isFilled
+        size="large"
+        label={t('contact.callNumber', { number: formatPhoneNumber(listing.phone) })}
       />
+      <Grid columnCount={3}>
+        {directionsButton && <Button {...directionsButton} size="tile" />}
+        <Button
+          size="tile"
+          icon={isCopied ? 'check' : 'copy'}
+          label={t(isCopied ? 'common.copied' : 'listing.copyAddress')}
+          onPress={copyText}
+        />
+        <Button {...saveButton} size="tile" />
+      </Grid>
       <ListingDetails listing={listing} />
       <CallQuestions isUrgent={isUrgent} />
       <View>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { InlineNote } from '@/components/ui/InlineNote';
 import type { IconName } from '@/components/ui/iconSet';
 import type { ListingNote } from '@/domain/listingNotes';
 import type { SelectedListing } from '@/hooks/useSearchSession';
 import type { ForegroundColor } from '@/styles/colors';
+import { spacing } from '@/styles/layout';
 import { joinParts } from '@/utils/text';
 
 const CONFIRMATION = { icon: 'check', color: 'positive' } as const;
@@ -23,12 +25,12 @@ const NOTE_APPEARANCES: Record<ListingNote, { icon: IconName; color: ForegroundC
   sharedPhone: { icon: 'users', color: 'secondary' },
 };
 
-/** What the source confirms about a listing, what it does not know, and whom the listing excludes. */
+/** What the source confirms about a listing, what it does not know, whom the listing excludes, and its extension. */
 export function ListingNotes({ listing, notes }: SelectedListing) {
   const { t } = useTranslation();
   const total = 'sharedPhoneCount' in listing ? listing.sharedPhoneCount : 0;
   return (
-    <>
+    <View style={styles.notes}>
       {notes.map((note) => (
         <InlineNote key={note} {...NOTE_APPEARANCES[note]} message={t(`listing.notes.${note}`, { total })} />
       ))}
@@ -39,6 +41,17 @@ export function ListingNotes({ listing, notes }: SelectedListing) {
           message={joinParts(listing.restrictions.map((restriction) => t(`restrictions.${restriction}`)))}
         />
       )}
-    </>
+      {listing.phoneExtension !== null && (
+        <InlineNote
+          icon="phoneOutline"
+          color="body"
+          message={t('contact.askForExtension', { extension: listing.phoneExtension })}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs },
+});

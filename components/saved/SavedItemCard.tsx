@@ -3,11 +3,11 @@ import { NoteEditor } from './NoteEditor';
 import { CallButton } from '@/components/crisis/CallButton';
 import { LineCard } from '@/components/crisis/LineCard';
 import { ListingCard } from '@/components/listings/ListingCard';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardTitle } from '@/components/ui/CardTitle';
 import { InlineNote } from '@/components/ui/InlineNote';
 import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
 import { LIFELINE } from '@/constants/hotlines';
 import { getSnapshotNotes } from '@/domain/listingNotes';
 import { isSavedItemStale, type SavedItem } from '@/domain/savedItem';
@@ -22,7 +22,7 @@ function SavedItemControls({ item, name }: { item: SavedItem; name: string }) {
   return (
     <>
       <NoteEditor item={item} name={name} />
-      <Button
+      <TextButton
         icon="trash"
         label={label}
         accessibilityLabel={t('common.labelledValue', { label, value: name })}

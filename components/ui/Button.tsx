@@ -9,6 +9,8 @@ import { accents, colors, foregroundColors } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { radii, sizes, spacing } from '@/styles/layout';
 
+const LABEL_VARIANTS = { regular: 'bodyStrong', large: 'cardTitle', tile: 'captionStrong' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -49,7 +51,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={foregroundColors[color]} />}
       {icon && !isBusy && !isLargeText && <Icon name={icon} color={color} />}
-      <Text variant={size === 'tile' ? 'captionStrong' : 'bodyStrong'} color={color} isCentered>
+      <Text variant={LABEL_VARIANTS[size]} color={color} isCentered>
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { Grid } from './Grid';
 import { OptionRow, type Option } from './OptionRow';
 import { commonStyles } from '@/styles/common';
 
@@ -23,22 +24,18 @@ export function CheckboxGroup<Value extends string>({
     onChange(options.map(({ value }) => value).filter(isSelectedAfterToggle));
   }
 
-  return (
-    <View style={isCompact ? commonStyles.wrappingRow : commonStyles.compactStack}>
-      {options.map(({ value, ...option }) => (
-        <OptionRow
-          key={value}
-          {...option}
-          role="checkbox"
-          isChecked={selectedValues.includes(value)}
-          onPress={() => toggleValue(value)}
-          style={isCompact && styles.compactOption}
-        />
-      ))}
-    </View>
+  const rows = options.map(({ value, ...option }) => (
+    <OptionRow
+      key={value}
+      {...option}
+      role="checkbox"
+      isChecked={selectedValues.includes(value)}
+      onPress={() => toggleValue(value)}
+    />
+  ));
+  return isCompact ? (
+    <Grid columnCount={2}>{rows}</Grid>
+  ) : (
+    <View style={commonStyles.compactStack}>{rows}</View>
   );
 }
-
-const styles = StyleSheet.create({
-  compactOption: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
-});

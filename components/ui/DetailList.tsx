@@ -18,7 +18,13 @@ export interface DetailEntry {
   copyableText?: string;
 }
 
-export function DetailList({ entries }: { entries: DetailEntry[] }) {
+interface DetailListProps {
+  entries: DetailEntry[];
+  /** Emphasizes the labels, for values that are paragraphs. */
+  isProse?: boolean;
+}
+
+export function DetailList({ entries, isProse }: DetailListProps) {
   const accent = useAccent();
   return (
     <View style={[commonStyles.card, styles.list]}>
@@ -28,10 +34,10 @@ export function DetailList({ entries }: { entries: DetailEntry[] }) {
           <View key={index} style={[commonStyles.row, styles.entry, index > 0 && styles.dividedEntry]}>
             <Icon name={icon} color={accent} />
             <View accessible style={commonStyles.fill}>
-              <Text variant="caption" color="secondary">
+              <Text variant={isProse ? 'bodyStrong' : 'caption'} color={isProse ? 'heading' : 'secondary'}>
                 {label}
               </Text>
-              <Text color="heading" isLtr={isLtr}>
+              <Text variant={isProse ? 'small' : 'body'} color={isProse ? 'body' : 'heading'} isLtr={isLtr}>
                 {value}
               </Text>
             </View>

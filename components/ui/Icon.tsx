@@ -8,14 +8,15 @@ interface IconProps {
   name: IconName;
   color: ForegroundColor;
   size?: number;
+  isBold?: boolean;
 }
 
-export function Icon({ name, color, size = sizes.icon }: IconProps) {
+export function Icon({ name, color, size = sizes.icon, isBold }: IconProps) {
   const { isRtl } = useDisplay();
   const Glyph = ICONS[name];
   return (
     <View aria-hidden style={isRtl && DIRECTIONAL_ICONS.includes(name) && styles.mirrored}>
-      <Glyph size={size} color={foregroundColors[color]} />
+      <Glyph size={size} color={foregroundColors[color]} {...(isBold && { strokeWidth: sizes.boldStroke })} />
     </View>
   );
 }

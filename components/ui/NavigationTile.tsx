@@ -60,6 +60,6 @@ export function NavigationTile({ size, accent, icon, title, description, onPress
 const styles = StyleSheet.create({
   large: { gap: spacing.md },
   medium: { minHeight: 86 },
-  small: { flexGrow: 1, minWidth: '31%', maxWidth: '100%', gap: spacing.xs, padding: spacing.md },
+  small: { gap: spacing.xs, padding: spacing.md },
   largeIcons: { justifyContent: 'space-between' },
 });

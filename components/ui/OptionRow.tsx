@@ -1,5 +1,5 @@
-import { Checkbox } from 'expo-checkbox';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAccent } from '@/hooks/useAccent';
@@ -18,13 +18,13 @@ interface OptionRowProps extends Omit<Option<unknown>, 'value'> {
   role: 'checkbox' | 'radio';
   isChecked: boolean;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A checkbox or radio button whose whole row is the touch target and carries the accessibility state. */
-export function OptionRow({ role, label, description, isChecked, onPress, style }: OptionRowProps) {
+export function OptionRow({ role, label, description, isChecked, onPress }: OptionRowProps) {
   const accent = useAccent();
   const indicatorColor = isChecked ? accents[accent] : textColors.secondary;
+  const isTicked = role === 'checkbox' && isChecked;
 
   return (
     <Touchable
@@ -37,21 +37,18 @@ export function OptionRow({ role, label, description, isChecked, onPress, style 
         commonStyles.row,
         styles.row,
         isChecked && { borderColor: accents[accent], backgroundColor: getAccentTint(accent, 'surface') },
-        style,
       ]}
     >
       <View
-        aria-hidden
-        style={[commonStyles.centered, styles.indicator, styles[role], { borderColor: indicatorColor }]}
+        style={[
+          commonStyles.centered,
+          styles.indicator,
+          styles[role],
+          { borderColor: indicatorColor },
+          isTicked && { backgroundColor: indicatorColor },
+        ]}
       >
-        {role === 'checkbox' && (
-          // The library's tick is white, so it needs a darker fill than the pastel accent.
-          <Checkbox
-            value={isChecked}
-            color={isChecked ? getAccentTint(accent, 'border') : 'transparent'}
-            style={styles.tick}
-          />
-        )}
+        {isTicked && <Icon name="tick" color="onAccent" size={sizes.iconSmall} isBold />}
         {role === 'radio' && isChecked && (
           <View style={[styles.radioDot, { backgroundColor: indicatorColor }]} />
         )}
@@ -66,20 +63,15 @@ export function OptionRow({ role, label, description, isChecked, onPress, style 
   );
 }
 
-const TICK_SIZE = sizes.indicator - 2 * sizes.indicatorBorder;
-
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, paddingHorizontal: spacing.md, borderRadius: radii.control },
   indicator: {
     width: sizes.indicator,
     height: sizes.indicator,
     borderWidth: sizes.indicatorBorder,
-    overflow: 'hidden',
-    pointerEvents: 'none',
   },
   checkbox: { borderRadius: radii.checkbox },
   radio: { borderRadius: radii.full },
-  tick: { width: TICK_SIZE, height: TICK_SIZE, borderWidth: 0 },
   radioDot: { width: sizes.indicator / 2, height: sizes.indicator / 2, borderRadius: radii.full },
   text: { flexShrink: 1 },
 });

@@ -52,6 +52,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.md,
     color: textColors.heading,
-    outlineWidth: 0,
   },
 });

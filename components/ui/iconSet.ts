@@ -9,6 +9,7 @@ import BuildingOffice2Icon from 'react-native-heroicons/outline/BuildingOffice2I
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
@@ -91,6 +92,7 @@ export const ICONS = {
   server: ServerIcon,
   share: ShareIcon,
   text: ChatBubbleOvalLeftIcon,
+  tick: CheckIcon,
   trash: TrashIcon,
   users: UsersIcon,
   warning: ExclamationTriangleIcon,

@@ -1,12 +1,12 @@
-import { useSyncExternalStore, type PropsWithChildren } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { buildPreviewCss } from './previewCss';
-import { externalActionStore, getPreviewFontScale } from './previewServices';
 import { isRtlLocale } from '@/domain/locale';
 import { useLocale } from '@/hooks/useLocale';
 import { textColors } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { spacing } from '@/styles/layout';
+import { useSyncExternalStore, type PropsWithChildren } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { buildPreviewCss } from './previewCss';
+import { externalActionStore, getPreviewFontScale } from './previewServices';
 
 /** Supplies the `dir` attribute and CSS that the browser needs, and displays what a phone would open. */
 export function PreviewFrame({ children }: PropsWithChildren) {
@@ -24,7 +24,7 @@ export function PreviewFrame({ children }: PropsWithChildren) {
           onPress={() => externalActionStore.updateState({ target: null })}
         >
           <Text style={styles.bannerText}>
-            A phone would open: <Text testID="external-target">{target}</Text>
+            A phone would open: <Text testID="external-target">{target}</Text> (tap to close)
           </Text>
         </Pressable>
       )}

@@ -17,7 +17,8 @@ export function buildPreviewCss(fontScale: number): string {
     `${selector} { zoom: ${Math.min(fontScale, limit)}; }`;
   return [
     ...findLeftAlignedSelectors().map((selector) => `#preview-frame ${selector} { text-align: start; }`),
-    '[role="heading"]:focus { outline: none; }',
+    '[role="heading"]:focus, input, textarea { outline: none; }',
+    'textarea { field-sizing: content; }',
     buildZoomRule(TEXT_SELECTOR, Infinity),
     ...(['title', 'section'] as const).map((variant) =>
       buildZoomRule(

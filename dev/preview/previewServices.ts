@@ -1,7 +1,7 @@
-import type { View } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import type { FileStorage } from '@/services/fileStorage';
 import { createStore } from '@/utils/store';
+import type { View } from 'react-native';
 
 const FILE_KEY_PREFIX = 'file/';
 
@@ -27,8 +27,8 @@ const localFileStorage: FileStorage = {
       : Promise.resolve(content);
   },
   writeFile: (fileName, content) =>
-    Promise.resolve(localStorage.setItem(FILE_KEY_PREFIX + fileName, content)),
-  deleteFile: (fileName) => Promise.resolve(localStorage.removeItem(FILE_KEY_PREFIX + fileName)),
+    Promise.resolve().then(() => localStorage.setItem(FILE_KEY_PREFIX + fileName, content)),
+  deleteFile: (fileName) => Promise.resolve().then(() => localStorage.removeItem(FILE_KEY_PREFIX + fileName)),
   listFileNames: () =>
     Promise.resolve(
       Object.keys(localStorage)
