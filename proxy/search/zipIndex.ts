@@ -4,6 +4,11 @@ import { getZipRecords, type ZipRecord } from '@/domain/geo/zipTable';
 
 export const zipIndex = new SpatialIndex(getZipRecords());
 
+/** Parsed providers refer to these records' strings instead of holding copies. */
+export const zipRecordsByZip: ReadonlyMap<string, ZipRecord> = new Map(
+  getZipRecords().map((record) => [record.zip, record]),
+);
+
 /** Yields the ZIPs whose centroid is within `radiusMi`, by distance and then by ZIP. */
 export function* iterateNearestZips(origin: Coordinates, radiusMi: number): Generator<Neighbor<ZipRecord>> {
   for (const ring of zipIndex.iterateRings(origin, radiusMi)) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { searchByBruteForce } from './support/bruteForce';
 import { buildCareRequest, buildUrgentRequest, getCoordinates } from './support/builders';
 import { closeTestProxies, startTestProxy } from './support/testProxy';

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { Provider } from '../../search/provider';
+import { zipRecordsByZip } from '../../search/zipIndex';
 import { formatAddress } from '../address';
 import { formatTitle } from '../text';
 import { getAttributes, getConcerns } from './attributes';
 import type { Site } from './rows';
-import { findZipRecord } from '@/domain/geo/zipTable';
 import { URGENT_KINDS, type ListingSnapshot } from '@/domain/listing';
 
 const ID_HASH_LENGTH = 16;
@@ -24,7 +24,7 @@ function formatName([firstLine, secondLine]: Site['nameLines']): string {
 
 /** Returns null for a site that has no usable phone number or position, or that serves only DUI clients. */
 export function toFacility(site: Site, dataDate: string): Facility | null {
-  const position = site.coordinates ?? findZipRecord(site.zip);
+  const position = site.coordinates ?? zipRecordsByZip.get(site.zip);
   if (!site.phone || !position || site.codes.has('DUIO')) return null;
 
   const attributes = getAttributes(site.codes, site.nameLines.join(' '));

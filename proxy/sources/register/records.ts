@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { Provider } from '../../search/provider';
+import { zipRecordsByZip } from '../../search/zipIndex';
 import { formatAddress } from '../address';
 import { parsePhone } from '../phone';
 import { formatPersonName, formatTitle, sourceTextSchema } from '../text';
 import { ZIP_LENGTH } from './queries';
 import { classifyTaxonomies } from './taxonomies';
-import { findZipRecord } from '@/domain/geo/zipTable';
 
 /** The register has no payments, languages or restrictions. All records share this array. */
 const NO_VALUES: never[] = [];
@@ -61,7 +61,7 @@ function getPracticeLocations(record: RegisterRecord): PracticeLocation[] {
 function toProvider(record: RegisterRecord, name: string, location: PracticeLocation): Provider | null {
   const codes = record.taxonomies.map(({ code }) => code);
   const classification = classifyTaxonomies(codes, record.enumeration_type === 'NPI-2');
-  const zipRecord = findZipRecord(location.postal_code.slice(0, ZIP_LENGTH));
+  const zipRecord = zipRecordsByZip.get(location.postal_code.slice(0, ZIP_LENGTH));
   const phone = parsePhone(location.telephone_number);
   const isActive = (record.basic.status ?? 'A') === 'A';
   if (!classification || !zipRecord || !phone || !isActive) return null;
