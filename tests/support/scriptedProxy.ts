@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { createListing, createSearchResponse } from './builders';
+
+/** Returns a responder that sends `listings` as one page. */
+export function respondWithPage(listings, overrides) {
+  return (response) => response.end(JSON.stringify(createSearchResponse(listings, overrides)));
+}
+
+export function respondWithStatus(status) {
+  return (response) => response.writeHead(status).end('{}');
+}
+
+/**
+ * Serves each test of the calling file a loopback HTTP server, for responses that the real proxy cannot be
+ * made to send. `respond` answers each search, `searches` records them, and no newer bundle is published.
+ */
+export function setUpScriptedProxy() {
+  const proxy = {};
+  let server;
+
+  async function handleRequest(request, response) {
+    proxy.requests.push({ url: request.url, headers: request.headers });
+    if (request.url !== '/search') return response.end(JSON.stringify({ version: 1 }));
+    proxy.searches.push({ body: JSON.parse(await text(request)), response });
+    return proxy.respond(response);
+  }
+
+  beforeEach(async () => {
+    server = createServer(handleRequest).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    proxy.url = `http://127.0.0.1:${server.address().port}`;
+    proxy.requests = [];
+    proxy.searches = [];
+    proxy.respond = respondWithPage([createListing()]);
+  });
+
+  afterEach(() => {
+    server.close();
+    server.closeAllConnections();
+  });
+
+  return proxy;
+}
