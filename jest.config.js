@@ -59,6 +59,9 @@ module.exports = {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('build', ['<rootDir>/tests/build/**/*.test.ts']),
-    createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.ts']),
+    {
+      ...createNodeProject('browser', ['<rootDir>/tests/browser/**/*.test.ts']),
+      globalSetup: '<rootDir>/tests/browser/globalSetup.ts',
+    },
   ],
 };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ListingList } from '@/components/listings/ListingList';
 import { CareStatus } from '@/components/search/CareStatus';
 import { CareSummary } from '@/components/search/CareSummary';
-import { ConcernHelplines } from '@/components/search/ConcernHelplines';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
@@ -45,7 +44,6 @@ export default function CareResultsRoute() {
           onChange={updateCareCriteria}
           onEditSearch={editSearch}
         />
-        {search.status !== 'loading' && <ConcernHelplines concerns={criteria.concerns} />}
       </ListingList>
     </Screen>
   );

@@ -14,7 +14,7 @@ interface LineCardProps extends PropsWithChildren {
   isAccented?: boolean;
 }
 
-/** `children` render between the buttons and the source. */
+/** `children` render at the bottom of the card. */
 export function LineCard({ line, isAccented, children }: LineCardProps) {
   const { name, description, eligibility } = useLineText(line);
   const { pushRoute } = useGuardedRouter();
@@ -24,8 +24,8 @@ export function LineCard({ line, isAccented, children }: LineCardProps) {
       {eligibility !== null && <InlineNote icon="users" message={eligibility} />}
       <LineStatus line={line} />
       <LineButtons line={line} />
-      {children}
       <LineSource line={line} />
+      {children}
     </Card>
   );
 }

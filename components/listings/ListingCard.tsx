@@ -16,7 +16,7 @@ interface ListingCardProps extends PropsWithChildren<SelectedListing> {
   isAccented?: boolean;
 }
 
-/** `children` render between the buttons and the source. */
+/** `children` render at the bottom of the card. */
 export function ListingCard({
   listing,
   notes,
@@ -38,8 +38,8 @@ export function ListingCard({
       <ListingNotes listing={listing} notes={notes} />
       <ListingTags listing={listing} requestedLanguage={requestedLanguage} />
       <ListingButtons listing={listing} />
-      {children}
       <Caption>{formatSource(listing)}</Caption>
+      {children}
     </Card>
   );
 }

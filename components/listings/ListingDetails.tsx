@@ -9,7 +9,8 @@ export function ListingDetails({ listing }: { listing: ListingSnapshot }) {
   const { t } = useTranslation();
   const { formatLanguages } = useListingLabels();
   const phone = formatPhoneNumber(listing.phone);
-  const formatValues = (labels: string[]) => joinParts(labels) || t('listing.askOffice');
+  const formatValues = (labels: string[], separator?: string) =>
+    joinParts(labels, separator) || t('listing.askOffice');
 
   return (
     <DetailList
@@ -19,7 +20,10 @@ export function ListingDetails({ listing }: { listing: ListingSnapshot }) {
         {
           icon: 'heart',
           label: t('listing.services'),
-          value: formatValues(listing.services.map((service) => t(`services.${service}`))),
+          value: formatValues(
+            listing.services.map((service) => t(`services.${service}`)),
+            '\n',
+          ),
         },
         {
           icon: 'payment',

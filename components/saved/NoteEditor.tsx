@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Caption } from '@/components/ui/Caption';
 import { FieldError } from '@/components/ui/FieldError';
@@ -7,9 +8,11 @@ import { RetryButton } from '@/components/ui/RetryButton';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NOTE_LENGTH, type SavedItem } from '@/domain/savedItem';
 import { useSavedItems } from '@/hooks/useSavedItems';
+import { commonStyles } from '@/styles/common';
+import { spacing } from '@/styles/layout';
 
-/** Stores every edit as it is typed, so leaving the screen or the app loses nothing. */
-export function NoteEditor({ item, name }: { item: SavedItem; name: string }) {
+/** Stores every edit as it is typed, so leaving the screen or the app loses nothing. `children` share the counter's row. */
+export function NoteEditor({ item, name, children }: PropsWithChildren<{ item: SavedItem; name: string }>) {
   const { t } = useTranslation();
   const { updateNote, unwrittenItemIds } = useSavedItems();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,11 +36,6 @@ export function NoteEditor({ item, name }: { item: SavedItem; name: string }) {
         onChangeText={changeNote}
         onFocusChange={setIsFocused}
       />
-      {(isFocused || item.note !== '') && (
-        <Caption>
-          {t('saved.noteLength', { length: countGraphemes(item.note), limit: MAX_NOTE_LENGTH })}
-        </Caption>
-      )}
       {wasEditRefused && <FieldError message={t('saved.noteTooLong', { limit: MAX_NOTE_LENGTH })} />}
       {unwrittenItemIds.includes(item.id) && (
         <>
@@ -45,6 +43,18 @@ export function NoteEditor({ item, name }: { item: SavedItem; name: string }) {
           <RetryButton onPress={() => updateNote(item.id, item.note)} />
         </>
       )}
+      <View style={[commonStyles.wrappingRow, styles.footer]}>
+        {children}
+        {(isFocused || item.note !== '') && (
+          <Caption>
+            {t('saved.noteLength', { length: countGraphemes(item.note), limit: MAX_NOTE_LENGTH })}
+          </Caption>
+        )}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { justifyContent: 'space-between', rowGap: 0, marginBottom: -spacing.sm },
+});

@@ -20,15 +20,14 @@ function SavedItemControls({ item, name }: { item: SavedItem; name: string }) {
   const { removeItem } = useSavedItems();
   const label = t('saved.remove');
   return (
-    <>
-      <NoteEditor item={item} name={name} />
+    <NoteEditor item={item} name={name}>
       <TextButton
         icon="trash"
         label={label}
         accessibilityLabel={t('common.labelledValue', { label, value: name })}
         onPress={() => removeItem(item)}
       />
-    </>
+    </NoteEditor>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CareFieldsProps } from './CareFilterFields';
+import { ConcernHelplines } from './ConcernHelplines';
 import { SearchError } from './SearchError';
 import { SearchProgress } from './SearchProgress';
 import { LineCard } from '@/components/crisis/LineCard';
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { StatusView } from '@/components/ui/StatusView';
 import { REFERRAL_LINE_ID } from '@/constants/hotlines';
 import { MAX_RADIUS_MI } from '@/constants/search';
+import type { Concern } from '@/domain/enums';
 import { hasCareFilters, UNFILTERED_CARE_CRITERIA } from '@/domain/searchCriteria';
 import { useLine } from '@/hooks/useBundle';
 import type { ListingSearch } from '@/hooks/useListingSearch';
@@ -16,9 +18,15 @@ interface CareStatusProps extends CareFieldsProps {
   onEditSearch: () => void;
 }
 
-function ReferralLineCard() {
+/** The referral line, for a search that has nothing to show, and then the concerns' own helplines. */
+function FallbackHelplines({ concerns }: { concerns: Concern[] }) {
   const line = useLine(REFERRAL_LINE_ID);
-  return line && <LineCard line={line} />;
+  return (
+    <>
+      {line && <LineCard line={line} />}
+      <ConcernHelplines concerns={concerns} excludedLineId={REFERRAL_LINE_ID} />
+    </>
+  );
 }
 
 /** The state of the care search, shown between its summary and the listings. */
@@ -30,24 +38,32 @@ export function CareStatus({ search, criteria, onChange, onEditSearch }: CareSta
     return (
       <>
         <SearchError failure={status} search={search} />
-        <ReferralLineCard />
+        <FallbackHelplines concerns={criteria.concerns} />
       </>
     );
   }
   if (status !== 'success' || listings.length > 0) {
-    return <SearchProgress search={search} callAheadDescription={t('care.callAheadDescription')} />;
+    return (
+      <>
+        <SearchProgress search={search} callAheadDescription={t('care.callAheadDescription')} />
+        {listings.length > 0 && <ConcernHelplines concerns={criteria.concerns} />}
+      </>
+    );
   }
   if (criteria.radiusMi < MAX_RADIUS_MI) {
     const expandSearchRadius = () => onChange({ radiusMi: MAX_RADIUS_MI });
     return (
-      <StatusView icon="map" title={t('care.emptyTitle')} description={t('care.emptyDescription')}>
-        <Button
-          isFilled
-          label={t('care.expandRadius', { miles: MAX_RADIUS_MI })}
-          onPress={expandSearchRadius}
-        />
-        <Button label={t('care.changeSearch')} onPress={onEditSearch} />
-      </StatusView>
+      <>
+        <StatusView icon="map" title={t('care.emptyTitle')} description={t('care.emptyDescription')}>
+          <Button
+            isFilled
+            label={t('care.expandRadius', { miles: MAX_RADIUS_MI })}
+            onPress={expandSearchRadius}
+          />
+          <Button label={t('care.changeSearch')} onPress={onEditSearch} />
+        </StatusView>
+        <ConcernHelplines concerns={criteria.concerns} />
+      </>
     );
   }
   const hasFilters = hasCareFilters(criteria);
@@ -63,7 +79,7 @@ export function CareStatus({ search, criteria, onChange, onEditSearch }: CareSta
         )}
         <Button isFilled={!hasFilters} label={t('care.changeSearch')} onPress={onEditSearch} />
       </StatusView>
-      <ReferralLineCard />
+      <FallbackHelplines concerns={criteria.concerns} />
     </>
   );
 }

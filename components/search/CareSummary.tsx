@@ -9,14 +9,17 @@ import { useListingLabels } from '@/hooks/useListingLabels';
 import { commonStyles } from '@/styles/common';
 import { isolateLtr, joinParts } from '@/utils/text';
 
+const TRAILING_ZIP_PATTERN = / \d{5}$/;
+
 export function CareSummary({ criteria }: { criteria: CareCriteria }) {
   const { t } = useTranslation();
   const { isRtl } = useDisplay();
   const { formatLanguage } = useListingLabels();
   const { location, concerns, radiusMi, providerTypes, payments, language, isForMinor } = criteria;
 
-  const title = location?.label
-    ? t('care.titleNearPlace', { place: isRtl ? isolateLtr(location.label) : location.label })
+  const cityLabel = location?.label?.replace(TRAILING_ZIP_PATTERN, '');
+  const title = cityLabel
+    ? t('care.titleNearPlace', { place: isRtl ? isolateLtr(cityLabel) : cityLabel })
     : t('care.titleNearDevice');
   const summary = joinParts([
     ...concerns.map((concern) => t(`concerns.${concern}`)),

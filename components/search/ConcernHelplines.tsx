@@ -23,8 +23,14 @@ function HelplineRow({ line }: { line: CrisisLine }) {
   );
 }
 
-export function ConcernHelplines({ concerns }: { concerns: Concern[] }) {
-  return findConcernLines(useBundle().lines, concerns).map((line) => (
-    <HelplineRow key={line.id} line={line} />
-  ));
+export function ConcernHelplines({
+  concerns,
+  excludedLineId,
+}: {
+  concerns: Concern[];
+  excludedLineId?: string;
+}) {
+  return findConcernLines(useBundle().lines, concerns)
+    .filter(({ id }) => id !== excludedLineId)
+    .map((line) => <HelplineRow key={line.id} line={line} />);
 }

@@ -51,7 +51,6 @@ export function LocationField({ input, onFocusChange }: LocationFieldProps) {
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="search"
-        selectTextOnFocus
       >
         {locationQuery !== '' && (
           <IconButton

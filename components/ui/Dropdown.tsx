@@ -20,6 +20,8 @@ export function Dropdown<Value extends string>({
 }: DropdownProps<Value>) {
   const [isExpanded, setIsExpanded] = useState(false);
 
+  const selectedOption = options.find(({ value }) => value === selectedValue);
+
   function selectValue(value: Value): void {
     onChange(value);
     setIsExpanded(false);
@@ -30,7 +32,7 @@ export function Dropdown<Value extends string>({
       <NavigationRow
         icon={icon}
         title={title}
-        description={options.find(({ value }) => value === selectedValue)?.label}
+        description={selectedOption?.description ?? selectedOption?.label}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -53,7 +53,7 @@ export function OptionRow({ role, label, description, isChecked, onPress }: Opti
           <View style={[styles.radioDot, { backgroundColor: indicatorColor }]} />
         )}
       </View>
-      <View style={styles.text}>
+      <View style={role === 'radio' ? [commonStyles.wrappingRow, styles.inlineText] : styles.text}>
         <Text variant="bodyStrong" color="heading">
           {label}
         </Text>
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
   radio: { borderRadius: radii.full },
   radioDot: { width: sizes.indicator / 2, height: sizes.indicator / 2, borderRadius: radii.full },
   text: { flexShrink: 1 },
+  inlineText: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
 });

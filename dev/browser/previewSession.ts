@@ -17,7 +17,7 @@ export const VIEWPORTS = {
 
 export interface PreviewOptions extends Pick<
   BrowserContextOptions,
-  'viewport' | 'deviceScaleFactor' | 'offline'
+  'viewport' | 'deviceScaleFactor' | 'offline' | 'timezoneId'
 > {
   locale?: Locale;
   fontScale?: number;

@@ -1,17 +1,27 @@
 import type { AppServices } from '@/services/appServices';
 import type { FileStorage } from '@/services/fileStorage';
 import { createStore } from '@/utils/store';
+import { useSyncExternalStore } from 'react';
 import type { View } from 'react-native';
 
 const FILE_KEY_PREFIX = 'file/';
+const DEFAULT_ROOT_FONT_SIZE = 16;
 
 /** The last thing that a phone would have opened. The preview displays it and opens nothing. */
 export const externalActionStore = createStore<{ target: string | null }>({ target: null });
 
-/** Returns the `fontScale` query parameter of the page's first URL, or 1. */
-export function getPreviewFontScale(): number {
-  const [navigation] = performance.getEntriesByType('navigation');
-  return Number(new URL(navigation?.name ?? window.location.href).searchParams.get('fontScale') ?? 1);
+function subscribeToResize(listener: () => void): () => void {
+  window.addEventListener('resize', listener);
+  return () => window.removeEventListener('resize', listener);
+}
+
+function getRootFontScale(): number {
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
+}
+
+/** Treats the browser's font size setting as the phone's font scale. */
+export function usePreviewFontScale(): number {
+  return useSyncExternalStore(subscribeToResize, getRootFontScale);
 }
 
 function displayTarget(target: string): Promise<void> {
@@ -52,5 +62,5 @@ export const previewServices: Omit<AppServices, 'proxyUrl'> = {
   openWebPage: displayTarget,
   shareText: displayTarget,
   moveAccessibilityFocus: focusElement,
-  useFontScale: getPreviewFontScale,
+  useFontScale: usePreviewFontScale,
 };

@@ -41,7 +41,7 @@ async function captureScreenshots(): Promise<void> {
       let imageCount = 0;
       await visitAllStates(
         session,
-        { ...VARIANTS[variantName], deviceScaleFactor: 2 },
+        { ...VARIANTS[variantName], deviceScaleFactor: 2, timezoneId: 'America/Los_Angeles' },
         async ({ page }, stateName) => {
           imageCount += 1;
           await page.waitForTimeout(SETTLE_DELAY_MS);

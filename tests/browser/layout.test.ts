@@ -1,0 +1,46 @@
+import { findLayoutFaults } from './layoutFaults';
+import { startPreviewSession, VIEWPORTS } from '@/dev/browser/previewSession';
+import { visitAllStates } from '@/dev/browser/scenarios';
+import { LOCALES } from '@/domain/enums';
+
+const WALK_TIMEOUT_MS = 600_000;
+
+let session;
+beforeAll(async () => {
+  session = await startPreviewSession();
+});
+afterEach(() => session.closeApps());
+afterAll(() => session.close());
+
+async function collectFaults(options) {
+  const faults = [];
+  await visitAllStates(session, options, async (app, stateName) => {
+    faults.push(...(await findLayoutFaults(app)).map((fault) => `${stateName}: ${fault}`));
+  });
+  return faults;
+}
+
+describe.each([1, 2])('at 320x568 and font scale %d', (fontScale) => {
+  it.each(LOCALES)(
+    'lays out every screen and state in %s',
+    async (locale) => {
+      expect(await collectFaults({ locale, fontScale, viewport: VIEWPORTS.smallPhone })).toEqual([]);
+    },
+    WALK_TIMEOUT_MS,
+  );
+});
+
+it.each(['en', 'ar'])(
+  'lays out every screen and state on a tablet in %s',
+  async (locale) => {
+    expect(await collectFaults({ locale, viewport: VIEWPORTS.tablet })).toEqual([]);
+  },
+  WALK_TIMEOUT_MS,
+);
+
+it('reports text that overflows its card', async () => {
+  const app = await session.launchApp({ viewport: VIEWPORTS.smallPhone });
+  await app.page.addStyleTag({ content: '[dir="auto"] { white-space: nowrap !important; }' });
+
+  expect(await findLayoutFaults(app)).toContain('Overflow: Therapists, psychiatrists and clinics near you');
+});
