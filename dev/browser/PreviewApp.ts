@@ -84,6 +84,17 @@ export class PreviewApp {
     );
   }
 
+  async setFontScale(fontScale: number): Promise<void> {
+    await this.page.evaluate(
+      (percentage) => {
+        document.documentElement.style.fontSize = percentage;
+        window.dispatchEvent(new Event('resize'));
+      },
+      `${fontScale * 100}%`,
+    );
+    await this.waitForLayout();
+  }
+
   async openUrgentResults(situation: Situation): Promise<void> {
     await this.press('home.urgentTitle');
     await this.press(`situation.${situation}.title`);

@@ -60,9 +60,11 @@ export async function startPreviewSession(locatorDataPath?: string) {
     });
     await serveExportedApp(context);
     const page = await context.newPage();
-    await page.goto(`${server.url}${route}?fontScale=${fontScale}`);
+    await page.goto(`${server.url}${route}`);
     await page.getByTestId('crisis-bar').waitFor();
-    return new PreviewApp(page, locale);
+    const app = new PreviewApp(page, locale);
+    await app.setFontScale(fontScale);
+    return app;
   }
 
   async function closeApps(): Promise<void> {

@@ -6,17 +6,18 @@ import { spacing } from '@/styles/layout';
 import { useSyncExternalStore, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { buildPreviewCss } from './previewCss';
-import { externalActionStore, getPreviewFontScale } from './previewServices';
+import { externalActionStore, usePreviewFontScale } from './previewServices';
 
 /** Supplies the `dir` attribute and CSS that the browser needs, and displays what a phone would open. */
 export function PreviewFrame({ children }: PropsWithChildren) {
   const locale = useLocale();
+  const fontScale = usePreviewFontScale();
   const { target } = useSyncExternalStore(externalActionStore.subscribe, externalActionStore.getState);
   const htmlAttributes = { dir: isRtlLocale(locale) ? 'rtl' : 'ltr', lang: locale };
 
   return (
     <>
-      <style>{buildPreviewCss(getPreviewFontScale())}</style>
+      <style>{buildPreviewCss(fontScale)}</style>
       {target !== null && (
         <Pressable
           role="button"

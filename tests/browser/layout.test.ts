@@ -12,23 +12,26 @@ beforeAll(async () => {
 afterEach(() => session.closeApps());
 afterAll(() => session.close());
 
+/** Inspects each state at 200% and 100% font scale, switching while the app runs. */
 async function collectFaults(options) {
   const faults = [];
   await visitAllStates(session, options, async (app, stateName) => {
-    faults.push(...(await findLayoutFaults(app)).map((fault) => `${stateName}: ${fault}`));
+    for (const fontScale of [2, 1]) {
+      await app.setFontScale(fontScale);
+      const stateFaults = await findLayoutFaults(app);
+      faults.push(...stateFaults.map((fault) => `${stateName}, fontScale=${fontScale}: ${fault}`));
+    }
   });
   return faults;
 }
 
-describe.each([1, 2])('at 320x568 and font scale %d', (fontScale) => {
-  it.each(LOCALES)(
-    'lays out every screen and state in %s',
-    async (locale) => {
-      expect(await collectFaults({ locale, fontScale, viewport: VIEWPORTS.smallPhone })).toEqual([]);
-    },
-    WALK_TIMEOUT_MS,
-  );
-});
+it.each(LOCALES)(
+  'lays out every screen and state at 320x568 in %s',
+  async (locale) => {
+    expect(await collectFaults({ locale, viewport: VIEWPORTS.smallPhone })).toEqual([]);
+  },
+  WALK_TIMEOUT_MS,
+);
 
 it.each(['en', 'ar'])(
   'lays out every screen and state on a tablet in %s',
