@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sendError, sendUnexpectedError } from './errorResponses';
 import { runSearch, type Sources } from './search/runSearch';
+import { serializePage } from './search/serializePage';
 import directoryBundle from '@/content/directory-bundle.json';
 import manifest from '@/content/manifest.json';
 import { searchRequestSchema } from '@/domain/searchRequest';
@@ -62,9 +63,12 @@ export async function createServer({
         const fields = parsedBody.error.issues.map((issue) => String(issue.path[0] ?? 'body'));
         return sendError(reply, 400, { fields: [...new Set(fields)] });
       }
-      const response = await runSearch(parsedBody.data, getSources(), Date.now() + searchTimeoutMs);
+      const search = parsedBody.data;
+      const page = await runSearch(search, getSources(), Date.now() + searchTimeoutMs);
       // An empty page would tell the user that there is no care nearby, which is unknown here.
-      return response.partial && response.listings.length === 0 ? sendError(reply, 503) : response;
+      if (page.partial && page.matches.length === 0) return sendError(reply, 503);
+      reply.type('application/json; charset=utf-8');
+      return serializePage(page, search.path === 'care' ? search.concerns : []);
     },
   );
 

@@ -18,7 +18,7 @@ let stubServer;
 let client;
 
 beforeAll(async () => {
-  stubServer = await startStubServer({ slowDelayMs: 600_000 });
+  stubServer = await startStubServer({ slowDelayMs: 600_000, searchTimeoutMs: 50_000 });
   client = createAxiosInstance({ baseURL: stubServer.url });
 });
 afterEach(() => stubServer.setMode('normal'));

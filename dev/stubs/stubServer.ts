@@ -26,6 +26,7 @@ interface StubServerOptions {
   /** Endpoints to use instead of the stubs of both federal APIs. */
   sourceUrls?: { locator: string; register: string };
   slowDelayMs?: number;
+  searchTimeoutMs?: number;
 }
 
 export interface StubServer {
@@ -45,6 +46,7 @@ export async function startStubServer({
   locatorDataPath,
   sourceUrls,
   slowDelayMs = DEFAULT_SLOW_DELAY_MS,
+  searchTimeoutMs,
 }: StubServerOptions = {}): Promise<StubServer> {
   const recordedRows = locatorDataPath === undefined ? undefined : readRecordedRows(locatorDataPath);
   const locatorStub = await startSourceStub(createLocatorStub(recordedRows));
@@ -63,6 +65,7 @@ export async function startStubServer({
     getSources: () => ({ locator, register: mode === 'partial' ? failingRegister : register }),
     logger,
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
+    searchTimeoutMs,
   });
 
   await server.register(cors, { methods: ['GET', 'POST', 'PUT'] });

@@ -1,4 +1,5 @@
 import { SERVICE_BY_CONCERN } from '../sources/locator/attributes';
+import { createEligibilityCheck } from './eligibility';
 import type { Provider } from './provider';
 import type { CareSearchRequest, SearchRequest } from '@/domain/searchRequest';
 
@@ -10,16 +11,6 @@ export interface Criteria {
 
 function hasCommonValue(first: readonly string[], second: readonly string[]): boolean {
   return first.some((value) => second.includes(value));
-}
-
-function isCareMatch(request: CareSearchRequest, { snapshot, eligibleConcerns }: Provider): boolean {
-  const { kind, payments, restrictions } = snapshot;
-  return (
-    request.providerTypes.some((providerType) => providerType === kind) &&
-    hasCommonValue(request.concerns, eligibleConcerns) &&
-    (request.payments.length === 0 || payments.length === 0 || hasCommonValue(request.payments, payments)) &&
-    !(request.flags.includes('minor') && hasCommonValue(restrictions, ['adultsOnly', 'seniorsOnly']))
-  );
 }
 
 function createConfirmationCheck({
@@ -39,8 +30,9 @@ function createConfirmationCheck({
 
 export function createCriteria(request: SearchRequest): Criteria {
   if (request.path === 'urgent') return { isMatch: () => true, isConfirmed: null };
+  const isEligible = createEligibilityCheck(request);
   return {
-    isMatch: (provider) => isCareMatch(request, provider),
+    isMatch: (provider) => isEligible(provider.eligibilityMask),
     isConfirmed: createConfirmationCheck(request),
   };
 }

@@ -1,3 +1,4 @@
+import { createEligibilityMask } from './eligibility';
 import type { Concern } from '@/domain/enums';
 import type { Coordinates } from '@/domain/geo/distance';
 import type { ListingSnapshot } from '@/domain/listing';
@@ -6,14 +7,31 @@ import type { ListingSnapshot } from '@/domain/listing';
 export interface Provider extends Coordinates {
   snapshot: ListingSnapshot;
   zip: string;
-  /** The concerns for which a search returns this provider. */
+  /** See `createEligibilityMask`. */
+  eligibilityMask: number;
+  /** The concerns that the source explicitly lists. */
+  listedConcerns: readonly Concern[];
+  /** The providers, this one included, that collapse into one listing. Null when there is no other. */
+  sharedPhoneGroup: readonly Provider[] | null;
+}
+
+export interface ProviderConcerns {
+  /** The concerns for which a search returns the provider. */
   eligibleConcerns: readonly Concern[];
-  /** The subset of `eligibleConcerns` that the source explicitly lists. */
   listedConcerns: readonly Concern[];
 }
 
-/** Groups the providers of one source that a search collapses into one listing. */
-export function groupBySharedPhone(providers: Iterable<Provider>): Provider[][] {
+export function createProvider(
+  snapshot: ListingSnapshot,
+  { zip, lat, lon }: Coordinates & { zip: string },
+  { eligibleConcerns, listedConcerns }: ProviderConcerns,
+): Provider {
+  const eligibilityMask = createEligibilityMask(snapshot, eligibleConcerns);
+  return { snapshot, zip, lat, lon, eligibilityMask, listedConcerns, sharedPhoneGroup: null };
+}
+
+/** Sets `sharedPhoneGroup` on each of one source's providers. */
+export function linkSharedPhoneGroups(providers: readonly Provider[]): void {
   const groups = new Map<string, Provider[]>();
   for (const provider of providers) {
     const { kind, phone, restrictions } = provider.snapshot;
@@ -25,5 +43,7 @@ export function groupBySharedPhone(providers: Iterable<Provider>): Provider[][] 
       groups.set(key, [provider]);
     }
   }
-  return [...groups.values()];
+  for (const group of groups.values()) {
+    for (const provider of group) provider.sharedPhoneGroup = group.length > 1 ? group : null;
+  }
 }

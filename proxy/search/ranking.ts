@@ -24,29 +24,31 @@ function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
-/** Orders by tier, distance, newest `dataDate`, then id. */
+/** Orders providers at the same distance by newest `dataDate`, then id. */
+export function compareProviders({ snapshot: first }: Provider, { snapshot: second }: Provider): number {
+  return compareStrings(second.dataDate, first.dataDate) || compareStrings(first.id, second.id);
+}
+
 export function compareMatches(first: Match, second: Match): number {
   return (
     first.tier - second.tier ||
     first.distanceMi - second.distanceMi ||
-    compareStrings(second.provider.snapshot.dataDate, first.provider.snapshot.dataDate) ||
-    compareStrings(first.provider.snapshot.id, second.provider.snapshot.id)
+    compareProviders(first.provider, second.provider)
   );
 }
 
-/** Returns the first match of a shared-phone group with the count of its other matches, or null. */
-export function collapseGroup(
-  group: readonly Provider[],
+/** Returns the provider's match with its `sharedPhoneCount`, or null when a match in its group precedes it. */
+export function toCollapsedMatch(
+  provider: Provider,
   toMatch: (provider: Provider) => Match | null,
 ): Match | null {
-  let firstMatch: Match | null = null;
-  let matchCount = 0;
-  for (const provider of group) {
-    const match = toMatch(provider);
-    if (!match) continue;
-    matchCount += 1;
-    if (!firstMatch || compareMatches(match, firstMatch) < 0) firstMatch = match;
+  const match = toMatch(provider);
+  if (!match || !provider.sharedPhoneGroup) return match;
+  for (const member of provider.sharedPhoneGroup) {
+    const memberMatch = member === provider ? null : toMatch(member);
+    if (!memberMatch) continue;
+    if (compareMatches(memberMatch, match) < 0) return null;
+    match.sharedPhoneCount += 1;
   }
-  if (firstMatch) firstMatch.sharedPhoneCount = matchCount - 1;
-  return firstMatch;
+  return match;
 }

@@ -1,12 +1,12 @@
 import type { LocatorSource } from '../sources/locator/locatorSource';
 import type { RegisterSource } from '../sources/register/registerSource';
 import { createCriteria } from './criteria';
-import { compareMatches, TIERS, type Match, type SourceResult } from './ranking';
+import { compareMatches, type Match, type SourceResult } from './ranking';
 import { searchLocator } from './searchLocator';
 import type { SearchPlan } from './searchPlan';
 import { searchRegister } from './searchRegister';
 import { MAX_PAGE, MAX_RADIUS_MI, PAGE_SIZE } from '@/constants/search';
-import type { Listing, SearchResponse } from '@/domain/listing';
+import type { SearchResponse } from '@/domain/listing';
 import type { SearchRequest } from '@/domain/searchRequest';
 
 export interface Sources {
@@ -14,18 +14,8 @@ export interface Sources {
   register: RegisterSource;
 }
 
-function toListing({ provider, tier, distanceMi, sharedPhoneCount }: Match, request: SearchRequest): Listing {
-  return {
-    ...provider.snapshot,
-    distanceMi: tier === TIERS.unknownDistance ? null : distanceMi,
-    isDistanceApproximate: provider.snapshot.source === 'register',
-    matchedConcerns:
-      request.path === 'care'
-        ? provider.listedConcerns.filter((concern) => request.concerns.includes(concern))
-        : [],
-    isConfirmedMatch: tier === TIERS.confirmed,
-    sharedPhoneCount,
-  };
+export interface ResultPage extends Omit<SearchResponse, 'listings'> {
+  matches: Match[];
 }
 
 /** Searches the sources concurrently, so that a slow one takes no time from the other. */
@@ -38,12 +28,12 @@ function searchSources(request: SearchRequest, sources: Sources, plan: SearchPla
     : [registerResult];
 }
 
-/** Returns one page of listings from the data that the sources supply by `deadlineAt`. */
+/** Returns one page of matches from the data that the sources supply by `deadlineAt`. */
 export async function runSearch(
   request: SearchRequest,
   sources: Sources,
   deadlineAt: number,
-): Promise<SearchResponse> {
+): Promise<ResultPage> {
   const endIndex = request.page * PAGE_SIZE;
   const results = await Promise.all(
     searchSources(request, sources, {
@@ -54,9 +44,9 @@ export async function runSearch(
       deadlineAt,
     }),
   );
-  const matches = results.flatMap((result) => result.matches).sort(compareMatches);
+  const matches = new Array<Match>().concat(...results.map((result) => result.matches)).sort(compareMatches);
   return {
-    listings: matches.slice(endIndex - PAGE_SIZE, endIndex).map((match) => toListing(match, request)),
+    matches: matches.slice(endIndex - PAGE_SIZE, endIndex),
     page: request.page,
     hasMore: matches.length > endIndex && request.page < MAX_PAGE,
     partial: results.some((result) => result.isPartial),

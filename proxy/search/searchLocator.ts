@@ -2,7 +2,7 @@ import type { FacilityIndex } from '../sources/locator/facilityIndex';
 import type { LocatorSource } from '../sources/locator/locatorSource';
 import type { Criteria } from './criteria';
 import type { Provider } from './provider';
-import { collapseGroup, TIERS, type Match, type SourceResult, type Tier } from './ranking';
+import { toCollapsedMatch, TIERS, type Match, type SourceResult, type Tier } from './ranking';
 import type { SearchPlan } from './searchPlan';
 import { calculateDistanceMi } from '@/domain/geo/distance';
 import type { SearchRequest } from '@/domain/searchRequest';
@@ -30,12 +30,12 @@ function findMatches(
     ).iterateRings(
       origin,
       radiusMi,
-      ({ provider }) => getTier(provider, criteria) === tier && criteria.isMatch(provider),
+      (provider) => criteria.isMatch(provider) && getTier(provider, criteria) === tier,
     );
     for (const ring of rings) {
       for (const { item } of ring) {
-        const match = collapseGroup(item.group, toMatch);
-        if (match?.provider === item.provider) matches.push(match);
+        const match = toCollapsedMatch(item, toMatch);
+        if (match) matches.push(match);
       }
       if (matches.length >= minimumCount) return matches;
     }

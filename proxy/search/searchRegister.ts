@@ -1,7 +1,7 @@
 import { AreaLoader } from '../sources/register/areaLoader';
 import type { RegisterSource } from '../sources/register/registerSource';
 import type { Provider } from './provider';
-import { collapseGroup, TIERS, type Match, type SourceResult } from './ranking';
+import { toCollapsedMatch, TIERS, type Match, type SourceResult } from './ranking';
 import type { SearchPlan } from './searchPlan';
 import { iterateNearestZips } from './zipIndex';
 
@@ -24,9 +24,12 @@ export async function searchRegister(register: RegisterSource, plan: SearchPlan)
     isPartial ||= !area.isComplete;
     const toMatch = (provider: Provider): Match | null =>
       criteria.isMatch(provider) ? { provider, tier: TIERS.standard, distanceMi, sharedPhoneCount: 0 } : null;
-    for (const group of area.groups) {
-      const match = collapseGroup(group, toMatch);
+    // A provider that follows `minimumCount` matches of its own ZIP cannot be on the requested page.
+    const maxMatchCount = matches.length + minimumCount;
+    for (const provider of area.providers) {
+      const match = toCollapsedMatch(provider, toMatch);
       if (match) matches.push(match);
+      if (matches.length === maxMatchCount) break;
     }
   }
   return { matches, isPartial };

@@ -6,8 +6,8 @@ import {
   type Coordinates,
 } from '@/domain/geo/distance';
 
-const FIRST_RING_RADIUS_MI = 1;
-const RING_GROWTH_FACTOR = 2;
+/** The outer radius of each ring, as a fraction of the search radius. */
+const RING_FRACTIONS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 /** Covers the rounding of distances to 0.1 mile. */
 const BOUNDING_BOX_MARGIN_MI = 0.1;
 
@@ -53,8 +53,8 @@ export class SpatialIndex<Item extends Coordinates> {
     predicate?: (item: Item) => boolean,
   ): Generator<Neighbor<Item>[]> {
     let innerMi = -1;
-    while (innerMi < radiusMi) {
-      const outerMi = Math.min(radiusMi, Math.max(FIRST_RING_RADIUS_MI, innerMi * RING_GROWTH_FACTOR));
+    for (const fraction of RING_FRACTIONS) {
+      const outerMi = radiusMi * fraction;
       yield this.findWithin(origin, outerMi, predicate).filter(({ distanceMi }) => distanceMi > innerMi);
       innerMi = outerMi;
     }

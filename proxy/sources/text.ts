@@ -20,10 +20,11 @@ export const sourceTextSchema = z
   .nullish()
   .transform((text) => normalizeText(text ?? ''));
 
+/** Takes an upper-case word. Keeps the second capital of names such as McCoy and O'Neil. */
 function capitalizeWord(word: string): string {
-  return word
-    .toLowerCase()
-    .replace(/^(mc|[od]['’])?\p{L}/u, (start) => start.replace(/^.|.$/gu, (letter) => letter.toUpperCase()));
+  if (/^MC./.test(word)) return `Mc${word.charAt(2)}${word.slice(3).toLowerCase()}`;
+  const capitalLength = /^[OD]['’]/.test(word) ? 3 : 1;
+  return word.slice(0, capitalLength) + word.slice(capitalLength).toLowerCase();
 }
 
 /** Converts a person's upper-case name to title case. Text with a lower-case letter is returned unchanged. */

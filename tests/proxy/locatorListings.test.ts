@@ -111,7 +111,7 @@ it('does not read Medicaid from a label that only contains the word', async () =
 
 it.each([
   ['Council on Alcoholism and', 'Drug Abuse', 'Council on Alcoholism and Drug Abuse'],
-  ['Sample Center', 'North Office', 'Sample Center – North Office'],
+  ['Sample Center', 'North Office', 'Sample Center - North Office'],
   ['Sample Center', 'Sample Center', 'Sample Center'],
   ['SAMPLE GROUP LLC', '', 'Sample Group LLC'],
 ])('joins the names %j and %j', async (name1, name2, expectedName) => {

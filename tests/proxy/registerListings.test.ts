@@ -142,6 +142,24 @@ it('keeps a record whatever the payment, language and age', async () => {
   expect(getNames(response)).toEqual(['Maya Sample']);
 });
 
+it('reads every ZIP that shares one point before it orders them', async () => {
+  const [firstZip, secondZip] = ['20210', '20211'];
+  const buildRecordIn = (postal_code, index, last_updated) =>
+    buildRecord({
+      number: String(9_000_000_000 + index),
+      addresses: [buildAddress({ postal_code })],
+      basic: { last_updated },
+    });
+  const olderRecords = Array.from({ length: 25 }, (_, index) => buildRecordIn(firstZip, index, '2020-01-01'));
+
+  const { listings } = await searchRecords([...olderRecords, buildRecordIn(secondZip, 99, '2026-01-01')], {
+    ...getCoordinates(firstZip),
+    radiusMi: 5,
+  });
+
+  expect(listings[0]).toMatchObject({ id: `npi-9000000099-${secondZip}`, distanceMi: 0 });
+});
+
 it('collapses the records of one switchboard into the most recently updated', async () => {
   const addresses = [buildAddress()];
   const { listings } = await searchRecords([

@@ -1,4 +1,4 @@
-import type { Provider } from '../../search/provider';
+import type { ProviderConcerns } from '../../search/provider';
 import type { ServiceCode } from './serviceCodes';
 import {
   CONCERNS,
@@ -105,7 +105,7 @@ export const SERVICE_BY_CONCERN: Partial<Record<Concern, Service>> = {
 /** A general mental health facility is not returned for these concerns. */
 const SPECIALTY_CONCERNS: readonly Concern[] = ['eatingDisorders', 'substanceUse'];
 
-export function getConcerns(services: Service[]): Pick<Provider, 'eligibleConcerns' | 'listedConcerns'> {
+export function getConcerns(services: Service[]): ProviderConcerns {
   const listedConcerns = CONCERNS.filter((concern) =>
     services.some((service) => service === SERVICE_BY_CONCERN[concern]),
   );

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Provider } from '../../search/provider';
+import { createProvider, type Provider } from '../../search/provider';
 import { zipRecordsByZip } from '../../search/zipIndex';
 import { formatAddress } from '../address';
 import { formatTitle } from '../text';
@@ -19,7 +19,7 @@ export interface Facility {
 /** The second line either continues a long name or names a program. */
 function formatName([firstLine, secondLine]: Site['nameLines']): string {
   if (firstLine.toLowerCase().includes(secondLine.toLowerCase())) return formatTitle(firstLine);
-  return formatTitle([firstLine, secondLine].join(UNFINISHED_NAME_PATTERN.test(firstLine) ? ' ' : ' – '));
+  return formatTitle([firstLine, secondLine].join(UNFINISHED_NAME_PATTERN.test(firstLine) ? ' ' : ' - '));
 }
 
 /** Returns null for a site that has no usable phone number or position, or that serves only DUI clients. */
@@ -41,21 +41,16 @@ export function toFacility(site: Site, dataDate: string): Facility | null {
     ...attributes,
     dataDate,
   };
-  const { eligibleConcerns, listedConcerns } = getConcerns(attributes.services);
-  const toProvider = (snapshot: ListingSnapshot): Provider => ({
-    snapshot,
-    zip: site.zip,
-    lat: position.lat,
-    lon: position.lon,
-    eligibleConcerns,
-    listedConcerns,
-  });
+  const concerns = getConcerns(attributes.services);
+  const location = { zip: site.zip, lat: position.lat, lon: position.lon };
 
   const kind = URGENT_KINDS.find((urgentKind) => attributes.services.includes(urgentKind));
   // A mobile-only team travels to the caller. Its address is an office.
   const directionsAddress = kind === 'mobileCrisis' ? null : clinicSnapshot.directionsAddress;
   return {
-    urgent: kind ? toProvider({ ...clinicSnapshot, kind, directionsAddress }) : null,
-    care: attributes.services.includes('outpatient') ? toProvider(clinicSnapshot) : null,
+    urgent: kind ? createProvider({ ...clinicSnapshot, kind, directionsAddress }, location, concerns) : null,
+    care: attributes.services.includes('outpatient')
+      ? createProvider(clinicSnapshot, location, concerns)
+      : null,
   };
 }

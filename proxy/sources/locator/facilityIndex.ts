@@ -1,27 +1,20 @@
-import { groupBySharedPhone, type Provider } from '../../search/provider';
+import { linkSharedPhoneGroups, type Provider } from '../../search/provider';
 import { SpatialIndex } from '../../search/spatialIndex';
-import type { Coordinates } from '@/domain/geo/distance';
-
-interface IndexEntry extends Coordinates {
-  provider: Provider;
-  /** The shared-phone group that includes `provider`. */
-  group: Provider[];
-}
 
 export interface FacilityIndex {
-  withCoordinates: SpatialIndex<IndexEntry>;
+  withCoordinates: SpatialIndex<Provider>;
   /** Indexed by the ZIP's centroid. */
-  withoutCoordinates: SpatialIndex<IndexEntry>;
+  withoutCoordinates: SpatialIndex<Provider>;
 }
 
 export function buildFacilityIndex(providers: Provider[]): FacilityIndex {
   // The query for one region can return a site of its neighbor.
-  const providersById = new Map(providers.map((provider) => [provider.snapshot.id, provider]));
-  const entries = groupBySharedPhone(providersById.values()).flatMap((group) =>
-    group.map((provider) => ({ lat: provider.lat, lon: provider.lon, provider, group })),
-  );
+  const uniqueProviders = [
+    ...new Map(providers.map((provider) => [provider.snapshot.id, provider])).values(),
+  ];
+  linkSharedPhoneGroups(uniqueProviders);
   return {
-    withCoordinates: new SpatialIndex(entries.filter(({ provider }) => provider.snapshot.lat !== null)),
-    withoutCoordinates: new SpatialIndex(entries.filter(({ provider }) => provider.snapshot.lat === null)),
+    withCoordinates: new SpatialIndex(uniqueProviders.filter(({ snapshot }) => snapshot.lat !== null)),
+    withoutCoordinates: new SpatialIndex(uniqueProviders.filter(({ snapshot }) => snapshot.lat === null)),
   };
 }

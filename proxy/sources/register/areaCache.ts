@@ -1,16 +1,17 @@
 import { LRUCache } from 'lru-cache';
-import { groupBySharedPhone, type Provider } from '../../search/provider';
+import { linkSharedPhoneGroups, type Provider } from '../../search/provider';
+import { compareProviders } from '../../search/ranking';
 import type { RegisterPage } from './parsePage';
 import { getQueryKey, LATER_PAGE_SKIPS, TERMS, ZIP_LENGTH, type RegisterQuery } from './queries';
 
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const SHORTEST_PREFIX_LENGTH = 3;
 /** The bound of each of the two caches. They mostly refer to the same records. */
-const DEFAULT_MAX_RECORD_COUNT = 120_000;
+const DEFAULT_MAX_RECORD_COUNT = 100_000;
 
-/** The providers of one ZIP, in shared-phone groups. */
 export interface Area {
-  groups: Provider[][];
+  /** The providers of one ZIP, in result order. */
+  providers: Provider[];
   /** False when a page that could hold more providers is missing. */
   isComplete: boolean;
 }
@@ -65,12 +66,14 @@ export class AreaCache {
       }
     }
 
+    const providers = [...providersById.values()].sort(compareProviders);
+    linkSharedPhoneGroups(providers);
     const area = {
-      groups: groupBySharedPhone(providersById.values()),
+      providers,
       isComplete: coverages.every((coverage) => coverage.missingQueries.length === 0),
       expiresAt: Math.min(...pages.map((page) => page.expiresAt)),
     };
-    if (area.isComplete) this.areas.set(zip, area, { size: providersById.size + 1 });
+    if (area.isComplete) this.areas.set(zip, area, { size: providers.length + 1 });
     return area;
   }
 

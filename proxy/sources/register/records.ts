@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import type { Provider } from '../../search/provider';
+import { createProvider, type Provider } from '../../search/provider';
 import { zipRecordsByZip } from '../../search/zipIndex';
 import { formatAddress } from '../address';
 import { parsePhone } from '../phone';
 import { formatPersonName, formatTitle, sourceTextSchema } from '../text';
 import { ZIP_LENGTH } from './queries';
 import { classifyTaxonomies } from './taxonomies';
+import type { ListingSnapshot } from '@/domain/listing';
 
 /** The register has no payments, languages or restrictions. All records share this array. */
 const NO_VALUES: never[] = [];
@@ -69,31 +70,25 @@ function toProvider(record: RegisterRecord, name: string, location: PracticeLoca
   const { zip, stateCode, lat, lon } = zipRecord;
   const streetLines = [location.address_1, location.address_2];
   const { address, directionsAddress } = formatAddress({ streetLines, city: location.city, stateCode, zip });
-  return {
-    snapshot: {
-      id: ['npi', record.number, zip].join('-'),
-      source: 'register',
-      name,
-      kind: classification.kind,
-      address,
-      directionsAddress,
-      stateCode,
-      lat,
-      lon,
-      phone: phone.phone,
-      phoneExtension: phone.phoneExtension,
-      services: classification.services,
-      payments: NO_VALUES,
-      languages: NO_VALUES,
-      restrictions: NO_VALUES,
-      dataDate: record.basic.last_updated,
-    },
-    zip,
+  const snapshot: ListingSnapshot = {
+    id: ['npi', record.number, zip].join('-'),
+    source: 'register',
+    name,
+    kind: classification.kind,
+    address,
+    directionsAddress,
+    stateCode,
     lat,
     lon,
-    eligibleConcerns: classification.eligibleConcerns,
-    listedConcerns: classification.listedConcerns,
+    phone: phone.phone,
+    phoneExtension: phone.phoneExtension,
+    services: classification.services,
+    payments: NO_VALUES,
+    languages: NO_VALUES,
+    restrictions: NO_VALUES,
+    dataDate: record.basic.last_updated,
   };
+  return createProvider(snapshot, zipRecord, classification);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Provider } from '../../search/provider';
+import type { ProviderConcerns } from '../../search/provider';
 import { CONCERNS, type Concern, type ProviderType } from '@/domain/enums';
 import { SERVICES, type Service } from '@/domain/listing';
 
@@ -52,7 +52,7 @@ const TAXONOMIES = new Map(
 /** Ordered by precedence, for an individual who holds taxonomies of both kinds. */
 const INDIVIDUAL_KINDS = ['psychiatrist', 'therapist'] as const;
 
-interface Classification extends Pick<Provider, 'eligibleConcerns' | 'listedConcerns'> {
+interface Classification extends ProviderConcerns {
   kind: ProviderType;
   services: Service[];
 }
