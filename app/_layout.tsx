@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppNavigator } from '@/components/shell/AppNavigator';
 import { AppShell } from '@/components/shell/AppShell';
@@ -15,9 +15,15 @@ void SplashScreen.preventAutoHideAsync();
 export const unstable_settings = { anchor: 'index' };
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  // `retry` alone would render a deep-linked screen again, and fail again.
+  function restartAtHome(): void {
+    router.replace('/');
+    void retry();
+  }
+
   return (
     <AppShell>
-      <CrashScreen onRestart={() => void retry()} />
+      <CrashScreen onRestart={restartAtHome} />
     </AppShell>
   );
 }

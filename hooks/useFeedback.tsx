@@ -6,8 +6,7 @@ const CONFIRMATION_DURATION_MS = 4000;
 
 /** A confirmation without an action closes by itself. Any other feedback stays until it is closed or replaced. */
 export type Feedback =
-  | { kind: 'confirmation'; message: string; action?: { label: string; onPress: () => void } }
-  | { kind: 'error'; message: string }
+  | { kind: 'confirmation' | 'error'; message: string; action?: { label: string; onPress: () => void } }
   | { kind: 'fallback'; message: string; copyableText: string };
 
 type ShowFeedback = (feedback: Feedback | null) => void;

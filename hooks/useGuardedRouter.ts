@@ -1,24 +1,9 @@
-import { router, useFocusEffect, type Href } from 'expo-router';
-import { useCallback, useRef } from 'react';
-
-const DOUBLE_TAP_INTERVAL_MS = 700;
+import { router, type Href } from 'expo-router';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Returns navigation functions that ignore the second tap of a double tap. */
 export function useGuardedRouter() {
-  const lastNavigationTime = useRef(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      lastNavigationTime.current = 0;
-    }, []),
-  );
-
-  function runOnce(navigate: () => void): void {
-    if (Math.abs(Date.now() - lastNavigationTime.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastNavigationTime.current = Date.now();
-    navigate();
-  }
-
+  const runOnce = useDoubleTapGuard();
   return {
     pushRoute: (href: Href) => runOnce(() => router.push(href)),
     replaceRoute: (href: Href) => runOnce(() => router.replace(href)),

@@ -55,8 +55,9 @@ export function useLocationInput(
 
   function changeQuery(locationQuery: string): void {
     const suggestions = findLocations(locationQuery);
-    const [bestMatch] = suggestions;
-    if (bestMatch && classifyLocationQuery(locationQuery) === 'zip') {
+    const [bestMatch, secondMatch] = suggestions;
+    // A ZIP has a second match when it conflicts with the typed state. The user then chooses.
+    if (bestMatch && !secondMatch && classifyLocationQuery(locationQuery) === 'zip') {
       selectLocation(bestMatch);
       return;
     }

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useSavedItems } from './useSavedItems';
 import { findSavedItem, type SavedContent, type SavedItem } from '@/domain/savedItem';
 
@@ -7,6 +8,7 @@ import { findSavedItem, type SavedContent, type SavedItem } from '@/domain/saved
 export function useSaveButton(content: SavedContent) {
   const { t } = useTranslation();
   const { items, saveContent, restoreItem, removeItem } = useSavedItems();
+  const runOnce = useDoubleTapGuard();
   const savedItem = findSavedItem(items, content);
   // Saving again after an accidental removal brings the note back.
   const removedItem = useRef<SavedItem | null>(null);
@@ -26,6 +28,6 @@ export function useSaveButton(content: SavedContent) {
     icon: savedItem ? 'bookmarkFilled' : 'bookmark',
     label: t(savedItem ? 'saved.isSaved' : 'saved.save'),
     accessibilityLabel: t(savedItem ? 'saved.unsave' : 'saved.save'),
-    onPress: toggleSaved,
+    onPress: () => runOnce(toggleSaved),
   } as const;
 }

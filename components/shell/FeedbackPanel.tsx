@@ -31,7 +31,7 @@ export function FeedbackPanel() {
             </Text>
             {feedback.kind === 'fallback' && <CopyableText text={feedback.copyableText} />}
           </View>
-          {feedback.kind === 'confirmation' && feedback.action && <TextButton {...feedback.action} />}
+          {feedback.kind !== 'fallback' && feedback.action && <TextButton {...feedback.action} />}
           <IconButton
             icon="close"
             accessibilityLabel={t('common.close')}

@@ -36,7 +36,7 @@ export function OptionRow({ role, label, description, isChecked, onPress }: Opti
         commonStyles.card,
         commonStyles.row,
         styles.row,
-        isChecked && { borderColor: accents[accent], backgroundColor: getAccentTint(accent, 'surface') },
+        isChecked && { borderColor: accents[accent], backgroundColor: getAccentTint(accent, 'decoration') },
       ]}
     >
       <View

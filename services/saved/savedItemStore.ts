@@ -2,6 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { deleteAllSavedItems, deleteSavedItem, readSavedItems, writeSavedItem } from './savedItemStorage';
 import { findSavedItem, savedContentSchema, type SavedContent, type SavedItem } from '@/domain/savedItem';
 import { createStore } from '@/utils/store';
+import { raceWithTimeout } from '@/utils/timeout';
+
+/** A read that never settles would otherwise block every later operation. */
+const READ_TIMEOUT_MS = 5000;
 
 interface SavedItemsState {
   status: 'loading' | 'loaded' | 'readFailed';
@@ -48,7 +52,9 @@ export function createSavedItemStore() {
   }
 
   async function readIntoState(): Promise<void> {
-    const { items, unreadableCount } = await readSavedItems();
+    const result = await raceWithTimeout(readSavedItems(), READ_TIMEOUT_MS);
+    if (result === null) throw new Error(`Reading the saved items timed out: timeoutMs=${READ_TIMEOUT_MS}`);
+    const { items, unreadableCount } = result;
     // An item that is already in memory can hold a newer note than storage does.
     addItems(items.filter(({ id }) => getItem(id) === undefined));
     updateState({ status: 'loaded', unreadableCount });
