@@ -29,7 +29,6 @@ export function setUpApp(proxy) {
     jest.clearAllMocks();
     restoreStorage();
     await resetDevice();
-    await i18n.changeLanguage('en');
   });
 
   afterEach(async () => {
@@ -65,13 +64,14 @@ export async function waitForText(text) {
 }
 
 /** Starts the app, after a force-quit when it is running. A `path` launches it by a deep link. */
-export async function launchApp(path = null) {
+export async function launchApp(path = null, routeOverrides = {}) {
   await cleanupAsync();
+  await i18n.changeLanguage('en');
   device.launchUrl = path && `nearlight:/${path}`;
   emitNetworkState();
   render(
     <ServicesContext value={{ ...deviceServices, proxyUrl: activeProxy.url }}>
-      <ExpoRoot context={getMockContext('./app')} />
+      <ExpoRoot context={getMockContext({ appDir: './app', overrides: routeOverrides })} />
     </ServicesContext>,
   );
   await advanceTime(FRAME_MS);

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { createListing, createSearchResponse } from './builders';
 
 /** Returns a responder that sends `listings` as one page. */
 export function respondWithPage(listings, overrides) {
   return (response) => response.end(JSON.stringify(createSearchResponse(listings, overrides)));
 }
+
+export function leavePending() {}
 
 export function respondWithStatus(status) {
   return (response) => response.writeHead(status).end('{}');
@@ -20,20 +21,28 @@ export function setUpScriptedProxy() {
   const proxy = {};
   let server;
 
-  async function handleRequest(request, response) {
-    proxy.requests.push({ url: request.url, headers: request.headers });
-    if (request.url !== '/search') return response.end(JSON.stringify({ version: 1 }));
-    proxy.searches.push({ body: JSON.parse(await text(request)), response });
-    return proxy.respond(response);
+  function handleRequest(request, response) {
+    proxy.requestedUrls.push(request.url);
+    if (request.url !== '/search') {
+      proxy.respondToBundleRequest(response);
+      return;
+    }
+    const chunks = [];
+    request.on('data', (chunk) => chunks.push(chunk));
+    request.on('end', () => {
+      proxy.searches.push({ body: JSON.parse(Buffer.concat(chunks).toString()), response });
+      proxy.respond(response);
+    });
   }
 
   beforeEach(async () => {
     server = createServer(handleRequest).listen(0, '127.0.0.1');
     await once(server, 'listening');
     proxy.url = `http://127.0.0.1:${server.address().port}`;
-    proxy.requests = [];
+    proxy.requestedUrls = [];
     proxy.searches = [];
     proxy.respond = respondWithPage([createListing()]);
+    proxy.respondToBundleRequest = (response) => response.end(JSON.stringify({ version: 1 }));
   });
 
   afterEach(() => {

@@ -3,7 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const READ_METHODS = ['getItem', 'getAllKeys'];
 export const WRITE_METHODS = ['setItem', 'removeItem', 'multiRemove'];
 
-const originalMethods = { ...AsyncStorage };
+const originalMethods = Object.fromEntries(
+  [...READ_METHODS, ...WRITE_METHODS].map((name) => [name, AsyncStorage[name]]),
+);
 
 export function failStorage(methodNames) {
   for (const name of methodNames) {
@@ -21,7 +23,7 @@ export function restoreStorage() {
 
 /** Returns every stored value by its key, also while storage fails for the app. */
 export async function readStorage() {
-  return Object.fromEntries(await originalMethods.multiGet(await originalMethods.getAllKeys()));
+  return Object.fromEntries(await AsyncStorage.multiGet(await originalMethods.getAllKeys()));
 }
 
 export async function readStoredItems() {
