@@ -39,7 +39,7 @@ export const translation: Translation = {
   crisisBar: {
     caption: 'خط {{lifeline}} · مجاني وسرّي وعلى مدار الساعة',
     spanishCaption: 'للإسبانية، اضغط {{key}} أو أرسل {{keyword}}',
-    interpreterCaption: 'المترجم بالمكالمة فقط. الرسائل والدردشة بالإنجليزية أو الإسبانية.',
+    interpreterCaption: 'المترجم متاح بالمكالمة فقط. الرسائل والدردشة بالإنجليزية أو الإسبانية.',
   },
   emergency: {
     general: { title: 'هل أنت في خطر الآن؟', description: 'اتصل بخدمات الطوارئ.' },
@@ -444,6 +444,7 @@ export const translation: Translation = {
 export const dateFormat: DateFormat = {
   locale: {
     ...ar,
+    // The date-fns locale uses a 24-hour clock. Everyday Arabic uses a 12-hour clock.
     formatLong: { ...ar.formatLong, time: () => 'h:mm a' },
     localize: {
       ...ar.localize,

@@ -43,14 +43,14 @@ export const translation: Translation = {
   emergency: {
     general: { title: '¿Estás en peligro ahora?', description: 'Llama a emergencias.' },
     injury: {
-      title: '¿Ya hay heridas, se tomó algo o hay peligro?',
+      title: '¿Ya hay heridas, se tomó alguna sustancia o hay peligro?',
       description: 'Pide ayuda de emergencia.',
     },
     panic: { title: '¿Dolor de pecho o dificultad para respirar?', description: 'Pide ayuda de emergencia.' },
     overdose: { title: 'No esperes', description: 'Llama ahora, aunque tengas dudas.' },
   },
   home: {
-    title: 'Estamos contigo.',
+    title: 'No estás solo ni sola.',
     subtitle: 'Ayuda para ti o para alguien que te importa.',
     urgentTitle: 'Necesito ayuda ahora',
     urgentDescription: 'Líneas de crisis y lugares que pueden atenderte hoy',

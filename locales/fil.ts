@@ -20,7 +20,7 @@ export const translation: Translation = {
     call: 'Tawag',
     text: 'Text',
     chat: 'Chat',
-    callNumber: 'Tawagan {{number}}',
+    callNumber: 'Tawag sa {{number}}',
     callAndPress: 'Tumawag sa {{number}}, saka pindutin ang {{key}}',
     callExtension: 'Tumawag sa {{number}}, saka hingin ang extension {{extension}}',
     textNumber: 'Mag-text sa {{number}}',
@@ -70,7 +70,7 @@ export const translation: Translation = {
     cantCope: { title: 'Hindi na kaya', description: 'Parang sobrang bigat ng lahat' },
   },
   who: {
-    title: 'Sino ang kailangan ng tulong?',
+    title: 'Sino ang may kailangan ng tulong?',
     self: 'Ako',
     other: 'Ibang tao',
     flagsTitle: 'May tugma ba sa mga ito?',

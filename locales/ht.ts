@@ -19,13 +19,13 @@ export const translation: Translation = {
   contact: {
     call: 'Rele',
     text: 'Tèks',
-    chat: 'Chat',
+    chat: 'Tchat',
     callNumber: 'Rele {{number}}',
     callAndPress: 'Rele {{number}}, epi peze {{key}}',
     callExtension: 'Rele {{number}}, epi mande ekstansyon {{extension}}',
     textNumber: 'Voye tèks bay {{number}}',
     textKeyword: 'Voye {{keyword}} bay {{number}}',
-    chatWith: 'Fè chat ak {{name}}',
+    chatWith: 'Fè tchat ak {{name}}',
     callFallback: 'Si apèl la pa pati, konpoze nimewo sa a sou nenpòt telefòn.',
     pressKey: 'Lè yo reponn, peze {{key}}.',
     askForExtension: 'Mande ekstansyon {{extension}}.',
@@ -38,7 +38,7 @@ export const translation: Translation = {
   crisisBar: {
     caption: 'Liy {{lifeline}} · gratis, konfidansyèl, 24/7',
     spanishCaption: 'Pou panyòl, peze {{key}} oswa voye {{keyword}}',
-    interpreterCaption: 'Entèprèt nan apèl sèlman. Tèks ak chat: anglè oswa panyòl.',
+    interpreterCaption: 'Entèprèt nan apèl sèlman. Tèks ak tchat: anglè oswa panyòl.',
   },
   emergency: {
     general: { title: 'Ou an danje kounye a?', description: 'Rele sèvis ijans.' },
@@ -61,7 +61,7 @@ export const translation: Translation = {
     title: 'Kisa k ap pase?',
     subtitle: 'Chwazi sa ki pi sanble a. Nenpòt repons bon.',
     suicidal: { title: 'Lide swisid', description: 'Panse pou mete fen nan lavi' },
-    selfHarm: { title: 'Fè tèt ou mal', description: 'Anvi fè sa, oswa deja blese' },
+    selfHarm: { title: 'Blese pwòp tèt ou', description: 'Anvi fè sa, oswa deja blese' },
     overdose: { title: 'Ka gen ovèdoz', description: 'Twòp dwòg oswa medikaman' },
     panic: { title: 'Panik', description: 'Kè k ap bat vit, gwo laperèz' },
     cantCope: { title: 'Pa kapab ankò', description: 'Tout bagay parèt twò lou' },
@@ -111,7 +111,7 @@ export const translation: Translation = {
     suicide: {
       ask: 'Mande l dirèkteman: “Èske w ap panse pou touye tèt ou?” Poze kesyon an pa ogmante risk la.',
       listen: 'Rete bò kote l epi koute l.',
-      keepSafe: 'Mete tout sa li ta ka itilize pou fè tèt li mal lwen li.',
+      keepSafe: 'Mete lwen li tout bagay li ta ka itilize pou blese pwòp tèt li.',
       connect: 'Ede l kontakte {{lifeline}} ak moun li fè konfyans. Ou menm tou, ou ka rele {{lifeline}}.',
       followUp: 'Pran nouvèl li ankò byento.',
     },
@@ -124,7 +124,7 @@ export const translation: Translation = {
   whatHappens: {
     title: 'Kisa k ap pase lè m rele?',
     counselor: 'Lè ou rele {{lifeline}}, yon konseye ki fòme ap koute w epi ede w jwenn pwochen etap la.',
-    name: 'Ou pa oblije bay non ou. Tèks ak chat kòmanse ak kèk kesyon.',
+    name: 'Ou pa oblije bay non ou. Tèks ak tchat kòmanse ak kèk kesyon.',
     emergencyServices:
       'Pifò konvèsasyon fini san sèvis ijans. Yon konseye kontakte {{emergency}} lè lavi yon moun an danje imedya.',
   },
@@ -278,7 +278,7 @@ export const translation: Translation = {
       otherState: 'Nan yon lòt eta. Medicaid ou ka pa mache la.',
       sharedPhone: 'Lòt kote ki gen menm nimewo sa a: {{total}}',
       outdatedRecord: 'Dosye sa a gen plis pase 5 an, li ka pa ajou.',
-      staleSnapshot: 'Detay yo ka chanje deja',
+      staleSnapshot: 'Petèt detay yo chanje',
     },
     questions: {
       title: 'Sa pou mande lè ou rele',
@@ -395,7 +395,7 @@ export const translation: Translation = {
     chooseLanguage: 'Chwazi yon lang',
     spanishTitle: 'An panyòl',
     spanishDescription:
-      'Rele {{lifeline}} epi peze {{key}}, voye {{keyword}} pa tèks bay {{lifeline}}, oswa fè chat sou entènèt.',
+      'Rele {{lifeline}} epi peze {{key}}, voye {{keyword}} pa tèks bay {{lifeline}}, oswa fè tchat sou entènèt.',
     deafTitle: 'Moun ki soud oswa ki mal pou tande',
     videophone: 'Pou lang siy ameriken, rele {{lifeline}} sou yon videyofòn.',
   },
@@ -415,7 +415,7 @@ export const translation: Translation = {
     federalSourcesLabel: 'Sa sous federal yo wè',
     federalSources:
       'Sèlman demann sèvè nou an fè pou eta antye, oswa pou zòn kòd postal ki toupre yon rechèch. Yo pa janm resevwa repons ou yo, pozisyon egzak ou, ni adrès entènèt ou.',
-    otherAppsLabel: 'Apèl, tèks, chat ak kat',
+    otherAppsLabel: 'Apèl, tèks, tchat ak kat',
     otherApps:
       'Yo louvri nan lòt aplikasyon, ki ka kenbe pwòp istorik pa yo. Chak liy ak chak founisè swen gen pwòp règ pa yo sou vi prive.',
     sourcesTitle: 'Sous',

@@ -82,15 +82,15 @@ export const translation: Translation = {
     moreLines: '다른 상담 전화',
     nearbyTitle: '오늘 근처에서',
     nearbyDescription: '{{miles}}마일 안에서 예약 없이 갈 수 있는 센터와 위기 방문 팀을 찾아보세요.',
-    overdoseWarning: '이곳에서는 약물 과다 복용을 치료하지 못할 수 있습니다.',
+    overdoseWarning: '이 기관들은 약물 과다 복용을 치료하지 못할 수 있습니다.',
     overdoseWarningDescription: '{{emergency}}번으로 전화하거나 응급실로 가세요.',
     callAheadDescription:
-      '새 환자를 받는지, 보험이 되는지 물어보세요. 받지 않으면 {{lifeline}}번으로 전화하세요.',
+      '새 환자를 받는지, 보험이 되는지 물어보세요. 전화를 받지 않으면 {{lifeline}}번으로 전화하세요.',
     offlineDescription: '위의 상담 전화에는 지금도 전화나 문자를 할 수 있습니다.',
     emptyTitle: '{{miles}}마일 안에 등록된 위기 센터가 없습니다',
     emptyDescription:
       '응급실은 언제든 도움을 줄 수 있고, {{lifeline}}번에서도 가까운 도움을 함께 찾아볼 수 있습니다.',
-    restrictedTitle: '이곳은 특정 대상만 이용할 수 있습니다.',
+    restrictedTitle: '이 기관들은 특정 대상만 이용할 수 있습니다.',
     emergencyRoom: '가까운 응급실',
   },
   overdose: {
@@ -114,7 +114,7 @@ export const translation: Translation = {
   caregiver: {
     title: '이렇게 도울 수 있습니다',
     suicide: {
-      ask: '“자살을 생각하고 있나요?” 하고 직접 물어보세요. 묻는다고 위험이 커지지 않습니다.',
+      ask: '돌려 말하지 말고 “자살을 생각하고 있나요?” 하고 물어보세요. 묻는다고 위험이 커지지 않습니다.',
       listen: '곁에서 이야기를 들어 주세요.',
       keepSafe: '스스로를 해치는 데 쓸 수 있는 것은 모두 그 사람에게서 멀리 치워 주세요.',
       connect:
@@ -123,7 +123,7 @@ export const translation: Translation = {
     },
     distress: {
       listen: '곁에 머물며 차분하게 말하고 들어 주세요.',
-      ask: '자살이 걱정되면 직접 물어보세요. 묻는다고 위험이 커지지 않습니다.',
+      ask: '자살이 걱정되면 돌려 말하지 말고 물어보세요. 묻는다고 위험이 커지지 않습니다.',
     },
     source: '미국 국립정신건강연구소 지침 기준',
   },

@@ -79,7 +79,7 @@ export const translation: Translation = {
   urgent: {
     title: 'Nói chuyện với ai đó ngay',
     moreLines: 'Đường dây khác',
-    nearbyTitle: 'Gần đây hôm nay',
+    nearbyTitle: 'Gần bạn hôm nay',
     nearbyDescription:
       'Tìm trung tâm không cần hẹn và đội hỗ trợ khủng hoảng lưu động trong vòng {{miles}} dặm.',
     overdoseWarning: 'Những nơi này có thể không cấp cứu quá liều.',
@@ -116,7 +116,7 @@ export const translation: Translation = {
     suicide: {
       ask: 'Hãy hỏi thẳng: “Bạn có đang nghĩ đến chuyện tự tử không?” Hỏi như vậy không làm tăng nguy cơ.',
       listen: 'Ở bên họ và lắng nghe.',
-      keepSafe: 'Để xa họ bất cứ thứ gì họ có thể dùng để làm hại bản thân.',
+      keepSafe: 'Cất xa mọi thứ họ có thể dùng để làm hại bản thân.',
       connect:
         'Giúp họ liên lạc với {{lifeline}} và những người họ tin cậy. Chính bạn cũng có thể gọi {{lifeline}}.',
       followUp: 'Hãy sớm hỏi thăm lại.',

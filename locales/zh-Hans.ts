@@ -110,7 +110,7 @@ export const translation: Translation = {
       listen: '陪在身边，用心倾听。',
       keepSafe: '让对方远离任何可能用来伤害自己的东西。',
       connect: '帮对方联系 {{lifeline}} 和信任的人。您自己也可以拨打 {{lifeline}}。',
-      followUp: '尽快再次问候对方。',
+      followUp: '过不久再问问对方怎么样了。',
     },
     distress: {
       listen: '陪着对方，平静地说话，用心倾听。',

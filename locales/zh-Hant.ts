@@ -171,7 +171,7 @@ export const translation: Translation = {
     locating: '定位中…',
     usingDevice: '正在使用您的位置',
     label: '郵遞區號或城市',
-    placeholder: '輸入區號或英文城市名',
+    placeholder: '請用數字或英文輸入',
     clear: '清除郵遞區號或城市',
     suggestionCount: '{{total}} 項建議',
     errors: {
