@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabletNumber } from './TabletNumber';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,8 @@ import { colors } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { contentColumn, sizes, spacing } from '@/styles/layout';
 import { maxFontScales } from '@/styles/typography';
+
+const MIN_WIDTH_WITH_ICONS = 360;
 
 function useCaption(): string {
   const { t } = useTranslation();
@@ -30,6 +32,8 @@ export function CrisisBar() {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { call, text, chat } = useContactButtons().buildLifelineButtons(locale === 'es');
+  // The three buttons always share one row. On a narrow screen their labels need the icons' width.
+  const iconOverride = useWindowDimensions().width < MIN_WIDTH_WITH_ICONS ? { icon: undefined } : {};
   const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.md);
 
   return (
@@ -41,16 +45,17 @@ export function CrisisBar() {
               {caption}
             </Text>
           )}
-          <View style={[commonStyles.wrappingRow, styles.buttons]}>
+          <View style={[commonStyles.compactRow, styles.buttons]}>
             <TabletNumber phone={LIFELINE.number} />
             <Button
               {...call}
+              {...iconOverride}
               isFilled
               label={t('contact.callNumber', { number: LIFELINE.number })}
-              style={styles.button}
+              style={styles.callButton}
             />
-            <Button {...text} style={styles.button} />
-            <Button {...chat} style={styles.button} />
+            <Button {...text} {...iconOverride} style={styles.button} />
+            <Button {...chat} {...iconOverride} style={styles.button} />
           </View>
         </View>
       </View>
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
   },
   content: { ...contentColumn, gap: spacing.sm },
   buttons: { alignItems: 'stretch' },
+  callButton: { flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

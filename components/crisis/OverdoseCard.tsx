@@ -6,9 +6,11 @@ import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { NumberedList } from '@/components/ui/NumberedList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
 import { EMERGENCY_NUMBER } from '@/constants/hotlines';
 import type { ForWhom } from '@/domain/enums';
 import { AccentContext } from '@/hooks/useAccent';
+import { useDisplay } from '@/hooks/useDisplay';
 import { accents, colors } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
@@ -24,12 +26,18 @@ const STEP_KEYS = {
 
 export function OverdoseCard({ forWhom }: { forWhom: ForWhom }) {
   const { t } = useTranslation();
+  const { isLargeText } = useDisplay();
   return (
     <AccentContext value="emergency">
       <Card isAccented style={styles.card}>
-        <ScreenTitle title={t('overdose.title')} subtitle={t('overdose.description')} />
+        <ScreenTitle
+          title={t('overdose.title')}
+          subtitle={isLargeText ? undefined : t('overdose.description')}
+        />
         <CallButton isFilled size="large" target={{ phone: EMERGENCY_NUMBER }} />
         <TabletNumber phone={EMERGENCY_NUMBER} />
+        {/* At a large font scale the description follows the button, which then shows without scrolling. */}
+        {isLargeText && <Text>{t('overdose.description')}</Text>}
         <NumberedList items={STEP_KEYS[forWhom].map((key) => t(key))} />
         <Caption>{t('overdose.source')}</Caption>
       </Card>

@@ -39,6 +39,7 @@ export function CareFormScreen({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
+  const locationOffset = useRef(0);
   const locationInput = useLocationInput(criteria.location, (location) => onChange({ location }));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errorKey = getSelectionErrorKey(criteria);
@@ -46,7 +47,7 @@ export function CareFormScreen({
   function submitForm(): void {
     setHasSubmitted(true);
     const location = locationInput.confirmLocation();
-    if (location === null) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (location === null) scrollRef.current?.scrollTo({ y: locationOffset.current, animated: false });
     else if (errorKey === null) onSubmit({ ...criteria, location });
   }
 
@@ -61,7 +62,10 @@ export function CareFormScreen({
   return (
     <ScrollScreen accent="care" header={header} footer={footer} scrollRef={scrollRef}>
       <ScreenTitle title={title} />
-      <Section title={t('preferences.where')}>
+      <Section
+        title={t('preferences.where')}
+        onLayout={(event) => (locationOffset.current = event.nativeEvent.layout.y)}
+      >
         <LocationField input={locationInput} />
         <SegmentedControl
           accessibilityLabel={t('preferences.radius')}

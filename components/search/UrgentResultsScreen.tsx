@@ -30,9 +30,13 @@ export function UrgentResultsScreen({ situation }: { situation: Situation }) {
   const { t } = useTranslation();
   const { moveAccessibilityFocus } = useServices();
   const { urgentCriteria: criteria, updateUrgentCriteria } = useSearchSession();
-  const locationInput = useLocationInput(criteria.location, (location) => updateUrgentCriteria({ location }));
+
   const search = useListingSearch(useMemo(() => buildUrgentQuery(criteria), [criteria]));
   const { listRef, recordSectionOffset, scrollToSection } = useSectionScroll<Listing>();
+  const locationInput = useLocationInput(criteria.location, (location) => {
+    updateUrgentCriteria({ location });
+    if (location !== null) scrollToSection();
+  });
   const nearbyTitleRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   useClearSessionOnUnmount();

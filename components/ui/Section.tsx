@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CardTitle } from './CardTitle';
 import { Text } from './Text';
 import { commonStyles } from '@/styles/common';
@@ -8,11 +8,12 @@ import { spacing } from '@/styles/layout';
 interface SectionProps extends PropsWithChildren {
   title: string;
   description?: string;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Section({ title, description, children }: SectionProps) {
+export function Section({ title, description, onLayout, children }: SectionProps) {
   return (
-    <View style={[commonStyles.stack, styles.section]}>
+    <View onLayout={onLayout} style={[commonStyles.stack, styles.section]}>
       <View>
         <CardTitle>{title}</CardTitle>
         {description !== undefined && <Text variant="small">{description}</Text>}

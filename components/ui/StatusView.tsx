@@ -5,6 +5,7 @@ import { Text } from './Text';
 import type { IconName } from './iconSet';
 import { useAccent } from '@/hooks/useAccent';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDisplay } from '@/hooks/useDisplay';
 import { getAccentTint } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { radii, sizes, spacing } from '@/styles/layout';
@@ -18,16 +19,19 @@ interface StatusViewProps extends PropsWithChildren {
 /** An empty or error state. `children` are its next actions. */
 export function StatusView({ icon, title, description, children }: StatusViewProps) {
   const accent = useAccent();
+  const { isLargeText } = useDisplay();
   const circleStyle = [styles.circle, { backgroundColor: getAccentTint(accent, 'decoration') }];
   useAnnouncement(title);
 
   return (
-    <View style={[commonStyles.stack, styles.container]}>
-      <View style={circleStyle}>
+    <View style={[commonStyles.stack, !isLargeText && styles.container]}>
+      {!isLargeText && (
         <View style={circleStyle}>
-          <Icon name={icon} color={accent} size={sizes.iconHero} />
+          <View style={circleStyle}>
+            <Icon name={icon} color={accent} size={sizes.iconHero} />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="section" color="heading" isHeading isCentered>
         {title}
       </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 import { useAccent } from '@/hooks/useAccent';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useFontStyle } from '@/hooks/useFontStyle';
 import { accents, textColors } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
@@ -17,6 +18,7 @@ interface TextFieldProps extends PropsWithChildren<Omit<TextInputProps, 'style' 
 /** `children` render at the end of the field, for a clear button. */
 export function TextField({ icon, onFocusChange, children, ...inputProps }: TextFieldProps) {
   const accent = useAccent();
+  const { isLargeText } = useDisplay();
   const fontStyle = useFontStyle('body');
   const [isFocused, setIsFocused] = useState(false);
 
@@ -27,7 +29,7 @@ export function TextField({ icon, onFocusChange, children, ...inputProps }: Text
 
   return (
     <View style={[commonStyles.field, styles.field, isFocused && { borderColor: accents[accent] }]}>
-      <Icon name={icon} color={accent} />
+      {!isLargeText && <Icon name={icon} color={accent} />}
       <TextInput
         {...inputProps}
         autoComplete="off"
