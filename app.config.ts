@@ -63,7 +63,8 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       },
     },
     plugins: [
-      'expo-router',
+      // The sitemap route would render outside the root layout, without the crisis bar.
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: `${imageDirectory}/splash.png`, imageWidth: 160, backgroundColor: colors.background },

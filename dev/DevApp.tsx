@@ -1,3 +1,4 @@
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { ServicesContext } from '@/hooks/useServices';
 import { deviceServices, type AppServices } from '@/services/appServices';
 import { commonStyles } from '@/styles/common';
@@ -17,9 +18,11 @@ const services: AppServices = { ...(IS_BROWSER ? previewServices : deviceService
 
 export function DevApp() {
   const [launchCount, setLaunchCount] = useState(0);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <SafeAreaProvider>
-      <DevToolbar onRelaunch={() => setLaunchCount(launchCount + 1)} />
+      {/* The app's keyboard padding assumes that the app starts at the top of the screen. */}
+      {!isKeyboardVisible && <DevToolbar onRelaunch={() => setLaunchCount(launchCount + 1)} />}
       <View style={commonStyles.fill}>
         <Frame>
           <ServicesContext value={services}>

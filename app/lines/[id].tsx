@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/components/crisis/CallButton';
+import { LifelineCallButton } from '@/components/crisis/LifelineCallButton';
 import { LineDetailScreen } from '@/components/crisis/LineDetailScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { LIFELINE } from '@/constants/hotlines';
 import { useLine } from '@/hooks/useBundle';
 
 export default function LineRoute() {
@@ -20,7 +19,7 @@ export default function LineRoute() {
         title={t('line.removedTitle')}
         description={t('line.removedDescription')}
       >
-        <CallButton isFilled target={{ phone: LIFELINE.number }} />
+        <LifelineCallButton isFilled />
       </StatusView>
     </ScrollScreen>
   );

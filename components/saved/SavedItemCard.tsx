@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NoteEditor } from './NoteEditor';
-import { CallButton } from '@/components/crisis/CallButton';
+import { LifelineCallButton } from '@/components/crisis/LifelineCallButton';
 import { LineCard } from '@/components/crisis/LineCard';
 import { ListingCard } from '@/components/listings/ListingCard';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +8,6 @@ import { CardTitle } from '@/components/ui/CardTitle';
 import { InlineNote } from '@/components/ui/InlineNote';
 import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
-import { LIFELINE } from '@/constants/hotlines';
 import { getSnapshotNotes } from '@/domain/listingNotes';
 import { isSavedItemStale, type SavedItem } from '@/domain/savedItem';
 import { useLine } from '@/hooks/useBundle';
@@ -57,7 +56,7 @@ export function SavedItemCard({ item }: { item: SavedItem }) {
     <Card isAccented>
       <CardTitle>{item.name}</CardTitle>
       <Notice icon="warning" title={t('line.removedTitle')} description={t('line.removedDescription')} />
-      <CallButton isFilled target={{ phone: LIFELINE.number }} />
+      <LifelineCallButton isFilled />
       <SavedItemControls item={item} name={item.name} />
     </Card>
   );

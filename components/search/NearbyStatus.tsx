@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { SearchError } from './SearchError';
 import { SearchProgress } from './SearchProgress';
-import { CallButton } from '@/components/crisis/CallButton';
+import { LifelineCallButton } from '@/components/crisis/LifelineCallButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RetryButton } from '@/components/ui/RetryButton';
 import { StatusView } from '@/components/ui/StatusView';
-import { LIFELINE } from '@/constants/hotlines';
 import { MAX_RADIUS_MI } from '@/constants/search';
 import { hasEligibleListing } from '@/domain/listingNotes';
 import type { UrgentCriteria } from '@/domain/searchCriteria';
@@ -48,7 +47,7 @@ export function NearbyStatus({ search, criteria }: { search: ListingSearch; crit
         description={t('urgent.emptyDescription')}
       >
         <EmergencyRoomButton isFilled />
-        <CallButton target={{ phone: LIFELINE.number }} />
+        <LifelineCallButton />
       </StatusView>
     );
   }

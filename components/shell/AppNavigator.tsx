@@ -21,7 +21,7 @@ export function AppNavigator() {
     <Stack
       screenOptions={{
         headerShown: false,
-        animation: isMotionReduced ? 'none' : slideAnimation,
+        animation: isMotionReduced ? 'fade' : slideAnimation,
         contentStyle: { backgroundColor: colors.background },
       }}
     />

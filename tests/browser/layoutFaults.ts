@@ -16,7 +16,8 @@ function inspectPage(translationKeys) {
     Array.from(frame.querySelectorAll(selector)).filter((element) => element.checkVisibility());
   const faults = [];
 
-  for (const element of findVisible('[dir="auto"]')) {
+  // A text field is excluded because it scrolls its own content.
+  for (const element of findVisible('[dir="auto"]:not(input, textarea)')) {
     if (element.scrollWidth > element.clientWidth + TOLERANCE_PX)
       faults.push(`Overflow: ${element.textContent}`);
     const textBox = element.getBoundingClientRect();
