@@ -12,7 +12,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 /** Leaves time to build the response within 8 s, which is before the app's 10 s timeout. */
 const DEFAULT_SEARCH_TIMEOUT_MS = 7500;
 
-export interface ServerOptions {
+interface ServerOptions {
   getSources: () => Sources;
   logger: FastifyBaseLogger;
   rateLimitPerMinute: number;

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 /** Answers one request to a federal API. */
 export type SourceHandler = (params: URLSearchParams, response: ServerResponse) => void;
 
-export interface SourceStub {
+interface SourceStub {
   url: string;
   close: () => Promise<void>;
 }

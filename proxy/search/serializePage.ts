@@ -8,10 +8,16 @@ import type { ListingSnapshot } from '@/domain/listing';
  * The JSON members of recently returned snapshots, without the braces. Copying and serializing each
  * snapshot for every response took three quarters of a warm search's time.
  */
-const snapshotMembers = new LRUCache<ListingSnapshot, string>({
-  max: 10_000,
-  memoMethod: (snapshot) => JSON.stringify(snapshot).slice(1, -1),
-});
+const membersBySnapshot = new LRUCache<ListingSnapshot, string>({ max: 10_000 });
+
+function serializeMembers(snapshot: ListingSnapshot): string {
+  let members = membersBySnapshot.get(snapshot);
+  if (members === undefined) {
+    members = JSON.stringify(snapshot).slice(1, -1);
+    membersBySnapshot.set(snapshot, members);
+  }
+  return members;
+}
 
 /** Returns the JSON of a `Listing`. Source text occurs only in the snapshot, which `JSON.stringify` escapes. */
 function serializeListing(
@@ -20,7 +26,7 @@ function serializeListing(
 ): string {
   const matchedConcerns = concerns.filter((concern) => provider.listedConcerns.includes(concern));
   return (
-    `{${snapshotMembers.memo(provider.snapshot)}` +
+    `{${serializeMembers(provider.snapshot)}` +
     `,"distanceMi":${tier === TIERS.unknownDistance ? 'null' : distanceMi}` +
     `,"isDistanceApproximate":${String(provider.snapshot.source === 'register')}` +
     `,"matchedConcerns":${matchedConcerns.length === 0 ? '[]' : JSON.stringify(matchedConcerns)}` +

@@ -28,24 +28,33 @@ export class SpatialIndex<Item extends Coordinates> {
     this.tree.finish();
   }
 
-  /** Returns, unsorted, the items that pass `predicate` and whose rounded distance is at most `radiusMi`. */
-  findWithin(origin: Coordinates, radiusMi: number, predicate?: (item: Item) => boolean): Neighbor<Item>[] {
+  /** Returns, unsorted, the items whose rounded distance is at most `radiusMi`. */
+  findWithin(origin: Coordinates, radiusMi: number): Neighbor<Item>[] {
+    return this.findInRing(origin, -1, radiusMi);
+  }
+
+  private findInRing(
+    origin: Coordinates,
+    innerMi: number,
+    outerMi: number,
+    predicate?: (item: Item) => boolean,
+  ): Neighbor<Item>[] {
     const { lat, lon } = origin;
-    const latSpan = (radiusMi + BOUNDING_BOX_MARGIN_MI) / MILES_PER_DEGREE;
+    const latSpan = (outerMi + BOUNDING_BOX_MARGIN_MI) / MILES_PER_DEGREE;
     const lonSpan = latSpan / Math.cos(Math.min(90, Math.abs(lat) + latSpan) * RADIANS_PER_DEGREE);
     const neighbors: Neighbor<Item>[] = [];
     for (const index of this.tree.range(lon - lonSpan, lat - latSpan, lon + lonSpan, lat + latSpan)) {
       const item = this.items[index];
       if (!item || predicate?.(item) === false) continue;
       const distanceMi = calculateDistanceMi(origin, item);
-      if (distanceMi <= radiusMi) neighbors.push({ item, distanceMi });
+      if (distanceMi > innerMi && distanceMi <= outerMi) neighbors.push({ item, distanceMi });
     }
     return neighbors;
   }
 
   /**
-   * Yields the result of `findWithin` in concentric rings, innermost first, so that a caller in a dense
-   * area can stop early. Items at the same rounded distance are in the same ring.
+   * Yields the items within `radiusMi` that pass `predicate` in concentric rings, innermost first, so that
+   * a caller in a dense area can stop early. Items at the same rounded distance are in the same ring.
    */
   *iterateRings(
     origin: Coordinates,
@@ -55,7 +64,7 @@ export class SpatialIndex<Item extends Coordinates> {
     let innerMi = -1;
     for (const fraction of RING_FRACTIONS) {
       const outerMi = radiusMi * fraction;
-      yield this.findWithin(origin, outerMi, predicate).filter(({ distanceMi }) => distanceMi > innerMi);
+      yield this.findInRing(origin, innerMi, outerMi, predicate);
       innerMi = outerMi;
     }
   }
