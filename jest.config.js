@@ -6,9 +6,6 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'kdbush',
-  'geokdbush',
-  'tinyqueue',
-  'flatqueue',
 ];
 
 const sharedConfig = {

@@ -53,6 +53,18 @@ it.each([true, false])('reloads from page 1 when partial changes from %s', async
   expect(search.getState().partial).toBe(!partial);
 });
 
+it('appends a partial page when page 1 is still complete', async () => {
+  const firstResult = createPageResult(['a'], { hasMore: true });
+  const search = await loadSearch(firstResult);
+  postSearch
+    .mockResolvedValueOnce(createPageResult(['b'], { page: 2, partial: true }))
+    .mockResolvedValueOnce(firstResult);
+  await search.loadNextPage();
+
+  expect(getIds(search)).toEqual(['a', 'b']);
+  expect(search.getState().partial).toBe(true);
+});
+
 it('ignores a next page that arrives after a reload', async () => {
   const search = await loadSearch(createPageResult(['a'], { hasMore: true }));
   let resolveNextPage;

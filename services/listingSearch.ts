@@ -61,12 +61,24 @@ export function createListingSearch(proxyUrl: string, query: SearchQuery | null)
       return;
     }
 
-    // A source that failed or recovered shifts every page boundary.
-    if (result.response.partial !== partial) return loadFirstPage();
+    if (result.response.partial !== partial) {
+      // A source that failed or recovered can shift every page boundary. Page 1 is unchanged when the
+      // proxy's cache covers it, and restarting there would make the next page unreachable.
+      const firstPageResult = await fetchPage(1, {});
+      if (firstPageResult === null) return;
+      if (firstPageResult.kind === 'success' && firstPageResult.response.partial !== partial) {
+        return updateState({ ...firstPageResult.response, nextPageStatus: 'idle' });
+      }
+    }
 
     const loadedIds = new Set(listings.map(({ id }) => id));
     const newListings = result.response.listings.filter(({ id }) => !loadedIds.has(id));
-    updateState({ ...result.response, listings: [...listings, ...newListings], nextPageStatus: 'idle' });
+    updateState({
+      ...result.response,
+      listings: [...listings, ...newListings],
+      partial: partial || result.response.partial,
+      nextPageStatus: 'idle',
+    });
   }
 
   /** Loads the first page unless it is loading or loaded. */

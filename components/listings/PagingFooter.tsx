@@ -7,12 +7,13 @@ import { RetryButton } from '@/components/ui/RetryButton';
 import type { ListingSearch } from '@/hooks/useListingSearch';
 
 export function PagingFooter({
-  search: { hasMore, nextPageStatus, loadNextPage },
+  search: { hasMore, partial, nextPageStatus, loadNextPage },
 }: {
   search: ListingSearch;
 }) {
   const { t } = useTranslation();
-  if (!hasMore) return <LabelledDivider label={t('search.endOfResults')} />;
+  if (!hasMore)
+    return <LabelledDivider label={t(partial ? 'search.partialDescription' : 'search.endOfResults')} />;
   if (nextPageStatus === 'idle')
     return <Button icon="expand" label={t('search.showMore')} onPress={loadNextPage} />;
   if (nextPageStatus === 'loading') return <ListingSkeleton cardCount={1} />;

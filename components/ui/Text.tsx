@@ -54,6 +54,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   // React Native resolves 'left' to the start edge in a right-to-left layout.
-  startAligned: { textAlign: 'left', flexShrink: 1 },
-  centered: { textAlign: 'center', flexShrink: 1 },
+  startAligned: { textAlign: 'left', flexShrink: 1, minWidth: 0 },
+  centered: { textAlign: 'center', flexShrink: 1, minWidth: 0 },
 });
