@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { STUB_URL } from './stubUrl';
 import { STUB_MODES, type StubMode } from './stubs/modes';
 
-const stubStatusSchema = z.object({ mode: z.enum(STUB_MODES), isSampleData: z.boolean() });
+const stubStatusSchema = z.object({ mode: z.enum(STUB_MODES), dataLabel: z.string() });
 type StubStatus = z.infer<typeof stubStatusSchema>;
 
 /** Sets the stub server's mode when `mode` is given. Returns its status, or null when it is unreachable. */
@@ -46,13 +46,11 @@ export function DevToolbar({ onRelaunch }: { onRelaunch: () => void }) {
     void requestStubStatus().then(setStatus);
   }, []);
 
-  const dataLabel = status?.isSampleData === false ? 'Live listings' : 'Sample listings';
+  const summary = status ? `${status.dataLabel} · server: ${status.mode}` : 'Waiting for the stub server';
   return (
     <SafeAreaView testID="dev-toolbar" edges={['top']} style={styles.toolbar}>
       <Pressable role="button" aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Text
-          style={[styles.text, styles.summary]}
-        >{`${dataLabel} · server: ${status?.mode ?? 'no answer'} ▾`}</Text>
+        <Text style={[styles.text, styles.summary]}>{`${summary} ▾`}</Text>
       </Pressable>
       {isExpanded && (
         <View style={[commonStyles.wrappingRow, styles.modes]}>

@@ -5,7 +5,12 @@ import { startStubServer } from './stubs/stubServer';
 
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 /** Lets Expo start with no internet connection. The caller's environment overrides these. */
-const EXPO_DEFAULTS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_DEFAULTS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Headless mode omits the QR code that opens the app on a phone, so a terminal does not use it.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+};
 
 /** Separates this script's options from those that it passes to `expo start`. */
 function parseArguments(args: string[]) {

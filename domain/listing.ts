@@ -37,7 +37,7 @@ const REGISTER_SERVICES = [
 export const SERVICES = [...LOCATOR_SERVICES, ...REGISTER_SERVICES] as const;
 export type Service = (typeof SERVICES)[number];
 
-export const RESTRICTIONS = [
+const RESTRICTIONS = [
   'veteransOnly',
   'seniorsOnly',
   'adultsOnly',

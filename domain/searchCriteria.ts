@@ -1,8 +1,10 @@
 import {
   PROVIDER_TYPES,
+  SERVICE_LANGUAGES,
   type AudienceFlag,
   type Concern,
   type ForWhom,
+  type Locale,
   type Payment,
   type ProviderType,
   type RadiusMi,
@@ -47,14 +49,25 @@ export const INITIAL_URGENT_CRITERIA: UrgentCriteria = {
   location: null,
 };
 
-export const INITIAL_CARE_CRITERIA: CareCriteria = {
-  ...UNFILTERED_CARE_CRITERIA,
-  concerns: [],
-  language: '',
-  radiusMi: DEFAULT_RADIUS_MI,
-  isForMinor: false,
-  location: null,
-};
+/** The sources list one Chinese, so `zh-Hans` stands for both scripts. */
+export const LANGUAGE_CHOICES = SERVICE_LANGUAGES.filter((language) => language !== 'zh-Hant');
+
+function getDefaultLanguage(locale: Locale): CareCriteria['language'] {
+  if (locale === 'en') return '';
+  return locale === 'zh-Hant' ? 'zh-Hans' : locale;
+}
+
+/** The language of service starts as the interface language. It orders results and excludes none. */
+export function createInitialCareCriteria(locale: Locale): CareCriteria {
+  return {
+    ...UNFILTERED_CARE_CRITERIA,
+    concerns: [],
+    language: getDefaultLanguage(locale),
+    radiusMi: DEFAULT_RADIUS_MI,
+    isForMinor: false,
+    location: null,
+  };
+}
 
 export function hasCareFilters({ payments, providerTypes }: CareCriteria): boolean {
   return payments.length > 0 || providerTypes.length < PROVIDER_TYPES.length;

@@ -1,9 +1,10 @@
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useDisplay } from './useDisplay';
 import { useRequiredContext } from './useRequiredContext';
 import type { Listing, ListingSnapshot } from '@/domain/listing';
 import type { ListingNote } from '@/domain/listingNotes';
 import {
-  INITIAL_CARE_CRITERIA,
+  createInitialCareCriteria,
   INITIAL_URGENT_CRITERIA,
   type CareCriteria,
   type UrgentCriteria,
@@ -14,44 +15,44 @@ export interface SelectedListing {
   notes: ListingNote[];
 }
 
-interface SearchSessionState {
+interface SearchSession {
   urgentCriteria: UrgentCriteria;
   careCriteria: CareCriteria;
   selectedListing: SelectedListing | null;
-}
-
-interface SearchSession extends SearchSessionState {
   updateUrgentCriteria: (changes: Partial<UrgentCriteria>) => void;
   updateCareCriteria: (changes: Partial<CareCriteria>) => void;
   selectListing: (selectedListing: SelectedListing) => void;
   clearSession: () => void;
 }
 
-const INITIAL_STATE: SearchSessionState = {
-  urgentCriteria: INITIAL_URGENT_CRITERIA,
-  careCriteria: INITIAL_CARE_CRITERIA,
-  selectedListing: null,
-};
-
 const SearchSessionContext = createContext<SearchSession | null>(null);
 
 /** Holds the criteria and location in memory. They never reach storage or route parameters. */
 export function SearchSessionProvider({ children }: PropsWithChildren) {
-  const [state, setState] = useState(INITIAL_STATE);
-
-  const actions = useMemo<Omit<SearchSession, keyof SearchSessionState>>(
-    () => ({
-      updateUrgentCriteria: (changes) =>
-        setState((current) => ({ ...current, urgentCriteria: { ...current.urgentCriteria, ...changes } })),
-      updateCareCriteria: (changes) =>
-        setState((current) => ({ ...current, careCriteria: { ...current.careCriteria, ...changes } })),
-      selectListing: (selectedListing) => setState((current) => ({ ...current, selectedListing })),
-      clearSession: () => setState(INITIAL_STATE),
-    }),
-    [],
+  const { locale } = useDisplay();
+  const [urgentCriteria, setUrgentCriteria] = useState(INITIAL_URGENT_CRITERIA);
+  const [careChanges, setCareChanges] = useState<Partial<CareCriteria>>({});
+  const [selectedListing, selectListing] = useState<SelectedListing | null>(null);
+  const careCriteria = useMemo(
+    () => ({ ...createInitialCareCriteria(locale), ...careChanges }),
+    [locale, careChanges],
   );
 
-  const session = useMemo(() => ({ ...state, ...actions }), [state, actions]);
+  const clearSession = useCallback(() => {
+    setUrgentCriteria(INITIAL_URGENT_CRITERIA);
+    setCareChanges({});
+    selectListing(null);
+  }, []);
+
+  const session: SearchSession = {
+    urgentCriteria,
+    careCriteria,
+    selectedListing,
+    updateUrgentCriteria: (changes) => setUrgentCriteria((current) => ({ ...current, ...changes })),
+    updateCareCriteria: (changes) => setCareChanges((current) => ({ ...current, ...changes })),
+    selectListing,
+    clearSession,
+  };
   return <SearchSessionContext value={session}>{children}</SearchSessionContext>;
 }
 

@@ -16,6 +16,8 @@ import { contentColumn, sizes, spacing } from '@/styles/layout';
 import { maxFontScales } from '@/styles/typography';
 
 const MIN_WIDTH_WITH_ICONS = 360;
+/** A tablet's window can be narrower than this in split view. */
+const MIN_WIDTH_WITH_NUMBER = 600;
 
 function useCaption(): string {
   const { t } = useTranslation();
@@ -33,7 +35,8 @@ export function CrisisBar() {
   const isKeyboardVisible = useIsKeyboardVisible();
   const { call, text, chat } = useContactButtons().buildLifelineButtons(locale === 'es');
   // The three buttons always share one row. On a narrow screen their labels need the icons' width.
-  const iconOverride = useWindowDimensions().width < MIN_WIDTH_WITH_ICONS ? { icon: undefined } : {};
+  const { width } = useWindowDimensions();
+  const iconOverride = width < MIN_WIDTH_WITH_ICONS ? { icon: undefined } : {};
   const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.md);
 
   return (
@@ -46,7 +49,7 @@ export function CrisisBar() {
             </Text>
           )}
           <View style={[commonStyles.compactRow, styles.buttons]}>
-            <TabletNumber phone={LIFELINE.number} />
+            {width >= MIN_WIDTH_WITH_NUMBER && <TabletNumber phone={LIFELINE.number} />}
             <Button
               {...call}
               {...iconOverride}

@@ -25,15 +25,12 @@ const NOTE_APPEARANCES: Record<ListingNote, { icon: IconName; color: ForegroundC
   sharedPhone: { icon: 'users', color: 'secondary' },
 };
 
-/** What the source confirms about a listing, what it does not know, whom the listing excludes, and its extension. */
+/** Whom a listing excludes, what its source confirms or does not know, and its phone extension. */
 export function ListingNotes({ listing, notes }: SelectedListing) {
   const { t } = useTranslation();
   const total = 'sharedPhoneCount' in listing ? listing.sharedPhoneCount : 0;
   return (
     <View style={styles.notes}>
-      {notes.map((note) => (
-        <InlineNote key={note} {...NOTE_APPEARANCES[note]} message={t(`listing.notes.${note}`, { total })} />
-      ))}
       {listing.restrictions.length > 0 && (
         <InlineNote
           icon="error"
@@ -41,6 +38,9 @@ export function ListingNotes({ listing, notes }: SelectedListing) {
           message={joinParts(listing.restrictions.map((restriction) => t(`restrictions.${restriction}`)))}
         />
       )}
+      {notes.map((note) => (
+        <InlineNote key={note} {...NOTE_APPEARANCES[note]} message={t(`listing.notes.${note}`, { total })} />
+      ))}
       {listing.phoneExtension !== null && (
         <InlineNote
           icon="phoneOutline"

@@ -3,12 +3,9 @@ import { CheckboxGroup } from '@/components/ui/CheckboxGroup';
 import { Dropdown } from '@/components/ui/Dropdown';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Section } from '@/components/ui/Section';
-import { PAYMENTS, PROVIDER_TYPES, SERVICE_LANGUAGES } from '@/domain/enums';
-import type { CareCriteria } from '@/domain/searchCriteria';
+import { PAYMENTS, PROVIDER_TYPES } from '@/domain/enums';
+import { LANGUAGE_CHOICES, type CareCriteria } from '@/domain/searchCriteria';
 import { useListingLabels } from '@/hooks/useListingLabels';
-
-/** The sources list one Chinese, so one option stands for both scripts. */
-const LANGUAGE_CHOICES = SERVICE_LANGUAGES.filter((language) => language !== 'zh-Hant');
 
 export interface CareFieldsProps {
   criteria: CareCriteria;

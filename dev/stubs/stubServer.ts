@@ -75,7 +75,9 @@ export async function startStubServer({
   });
   addModeHooks(server, () => mode, slowDelayMs);
 
-  const getStatus = () => ({ mode, isSampleData: sourceUrls === undefined });
+  const stubDataLabel =
+    recordedRows === undefined ? 'Sample listings' : 'Recorded facilities, sample clinicians';
+  const getStatus = () => ({ mode, dataLabel: sourceUrls === undefined ? stubDataLabel : 'Live listings' });
   server.get('/dev/mode', getStatus);
   server.put('/dev/mode', (request, reply) => {
     const parsedBody = modeBodySchema.safeParse(request.body);

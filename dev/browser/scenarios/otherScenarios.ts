@@ -34,6 +34,10 @@ export const OTHER_SCENARIOS: Scenario[] = [
       await app.press('common.cancel');
       await app.press('saved.remove');
       await captureState('undo');
+      await app.page.evaluate(() => localStorage.setItem('saved/unreadable', '{'));
+      await app.page.reload();
+      await app.getText('saved.someUnreadable').waitFor();
+      await captureState('unreadable-item');
     },
   },
   {

@@ -39,6 +39,11 @@ export const URGENT_SCENARIOS: Scenario[] = [
       await app.press('location.useDevice');
       await app.getText('location.errors.denied').waitFor();
       await captureState('location-denied');
+      await app.page.context().grantPermissions(['geolocation']);
+      await app.page.context().setGeolocation({ latitude: 39.739, longitude: -104.99 });
+      await app.press('location.useDevice');
+      await app.listingCards.first().waitFor();
+      await captureState('device-location');
       await app.locationField.fill('00000');
       await captureState('unknown-zip');
       await app.locationField.fill('59501');
