@@ -67,7 +67,8 @@ export function createListingSearch(proxyUrl: string, query: SearchQuery | null)
       const firstPageResult = await fetchPage(1, {});
       if (firstPageResult === null) return;
       if (firstPageResult.kind === 'success' && firstPageResult.response.partial !== partial) {
-        updateState({ ...firstPageResult.response, nextPageStatus: 'idle' }); return;
+        updateState({ ...firstPageResult.response, nextPageStatus: 'idle' });
+        return;
       }
     }
 

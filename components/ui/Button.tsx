@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlSurface,
   },
   large: { minHeight: sizes.largeControl },
-  tile: { minHeight: sizes.largeControl, flexDirection: 'column', gap: spacing.xs },
+  tile: { minHeight: sizes.largeControl, flexDirection: 'column', gap: spacing.xs, paddingHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { IconName } from './iconSet';
@@ -9,6 +9,8 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { getAccentTint } from '@/styles/colors';
 import { commonStyles } from '@/styles/common';
 import { radii, sizes, spacing } from '@/styles/layout';
+
+const MIN_HEIGHT_WITH_ILLUSTRATION = 700;
 
 interface StatusViewProps extends PropsWithChildren {
   icon: IconName;
@@ -20,12 +22,15 @@ interface StatusViewProps extends PropsWithChildren {
 export function StatusView({ icon, title, description, children }: StatusViewProps) {
   const accent = useAccent();
   const { isLargeText } = useDisplay();
+  // The illustration gives way when it would push the actions off the screen.
+  const { height } = useWindowDimensions();
+  const hasIllustration = !isLargeText && height >= MIN_HEIGHT_WITH_ILLUSTRATION;
   const circleStyle = [styles.circle, { backgroundColor: getAccentTint(accent, 'decoration') }];
   useAnnouncement(title);
 
   return (
-    <View style={[commonStyles.stack, !isLargeText && styles.container]}>
-      {!isLargeText && (
+    <View style={[commonStyles.stack, hasIllustration && styles.container]}>
+      {hasIllustration && (
         <View style={circleStyle}>
           <View style={circleStyle}>
             <Icon name={icon} color={accent} size={sizes.iconHero} />
