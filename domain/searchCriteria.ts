@@ -52,17 +52,15 @@ export const INITIAL_URGENT_CRITERIA: UrgentCriteria = {
 /** The sources list one Chinese, so `zh-Hans` stands for both scripts. */
 export const LANGUAGE_CHOICES = SERVICE_LANGUAGES.filter((language) => language !== 'zh-Hant');
 
-function getDefaultLanguage(locale: Locale): CareCriteria['language'] {
-  if (locale === 'en') return '';
-  return locale === 'zh-Hant' ? 'zh-Hans' : locale;
-}
-
-/** The language of service starts as the interface language. It orders results and excludes none. */
+/**
+ * Only Spanish is preselected as the language of service. Few facilities list the other languages, so
+ * requesting one would usually leave no confirmed match, even for the chosen payment.
+ */
 export function createInitialCareCriteria(locale: Locale): CareCriteria {
   return {
     ...UNFILTERED_CARE_CRITERIA,
     concerns: [],
-    language: getDefaultLanguage(locale),
+    language: locale === 'es' ? 'es' : '',
     radiusMi: DEFAULT_RADIUS_MI,
     isForMinor: false,
     location: null,
