@@ -228,7 +228,7 @@ export const translation: Translation = {
     submit: 'ابحث عن رعاية',
   },
   care: {
-    titleNearPlace: 'رعاية قرب {{place}}',
+    titleNearLocation: 'رعاية قرب {{location}}',
     titleNearDevice: 'رعاية بالقرب منك',
     withinMiles: 'ضمن {{miles}} ميل',
     changeSearch: 'تعديل البحث',

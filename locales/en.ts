@@ -226,7 +226,7 @@ export const translation = {
     submit: 'Find care',
   },
   care: {
-    titleNearPlace: 'Care near {{place}}',
+    titleNearLocation: 'Care near {{location}}',
     titleNearDevice: 'Care near you',
     withinMiles: 'Within {{miles}} miles',
     changeSearch: 'Change my search',

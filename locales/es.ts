@@ -233,7 +233,7 @@ export const translation: Translation = {
     submit: 'Buscar atención',
   },
   care: {
-    titleNearPlace: 'Atención cerca de {{place}}',
+    titleNearLocation: 'Atención cerca de {{location}}',
     titleNearDevice: 'Atención cerca de ti',
     withinMiles: 'Hasta {{miles}} millas',
     changeSearch: 'Cambiar búsqueda',

@@ -237,7 +237,7 @@ export const translation: Translation = {
     submit: 'Maghanap ng tulong',
   },
   care: {
-    titleNearPlace: 'Tulong malapit sa {{place}}',
+    titleNearLocation: 'Tulong malapit sa {{location}}',
     titleNearDevice: 'Tulong malapit sa iyo',
     withinMiles: 'Sa loob ng {{miles}} milya',
     changeSearch: 'Baguhin ang hanap',

@@ -225,7 +225,7 @@ export const translation: Translation = {
     submit: 'Jwenn swen',
   },
   care: {
-    titleNearPlace: 'Swen toupre {{place}}',
+    titleNearLocation: 'Swen toupre {{location}}',
     titleNearDevice: 'Swen toupre ou',
     withinMiles: 'Jiska {{miles}} mayl',
     changeSearch: 'Chanje rechèch la',

@@ -233,7 +233,7 @@ export const translation: Translation = {
     submit: '도움받을 곳 찾기',
   },
   care: {
-    titleNearPlace: '{{place}} 근처 상담·진료',
+    titleNearLocation: '{{location}} 근처 상담·진료',
     titleNearDevice: '내 근처 상담·진료',
     withinMiles: '{{miles}}마일 이내',
     changeSearch: '검색 변경',

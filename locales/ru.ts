@@ -232,7 +232,7 @@ export const translation: Translation = {
     submit: 'Найти помощь',
   },
   care: {
-    titleNearPlace: 'Помощь рядом с {{place}}',
+    titleNearLocation: 'Помощь рядом с {{location}}',
     titleNearDevice: 'Помощь рядом с вами',
     withinMiles: 'В радиусе {{miles}} миль',
     changeSearch: 'Изменить поиск',

@@ -234,7 +234,7 @@ export const translation: Translation = {
     submit: 'Tìm nơi chăm sóc',
   },
   care: {
-    titleNearPlace: 'Nơi chăm sóc gần {{place}}',
+    titleNearLocation: 'Nơi chăm sóc gần {{location}}',
     titleNearDevice: 'Nơi chăm sóc gần bạn',
     withinMiles: 'Trong vòng {{miles}} dặm',
     changeSearch: 'Đổi tìm kiếm',

@@ -222,7 +222,7 @@ export const translation: Translation = {
     submit: '查找服务',
   },
   care: {
-    titleNearPlace: '{{place}} 附近的服务',
+    titleNearLocation: '{{location}} 附近的服务',
     titleNearDevice: '您附近的服务',
     withinMiles: '{{miles}} 英里内',
     changeSearch: '修改搜索',

@@ -222,7 +222,7 @@ export const translation: Translation = {
     submit: '尋找照護',
   },
   care: {
-    titleNearPlace: '{{place}} 附近的照護',
+    titleNearLocation: '{{location}} 附近的照護',
     titleNearDevice: '您附近的照護',
     withinMiles: '{{miles}} 英里內',
     changeSearch: '修改條件',

@@ -19,7 +19,7 @@ export function CareSummary({ criteria }: { criteria: CareCriteria }) {
 
   const cityLabel = location?.label?.replace(TRAILING_ZIP_PATTERN, '');
   const title = cityLabel
-    ? t('care.titleNearPlace', { place: isRtl ? isolateLtr(cityLabel) : cityLabel })
+    ? t('care.titleNearLocation', { location: isRtl ? isolateLtr(cityLabel) : cityLabel })
     : t('care.titleNearDevice');
   const summary = joinParts([
     ...concerns.map((concern) => t(`concerns.${concern}`)),

@@ -22,7 +22,7 @@ interface StatusViewProps extends PropsWithChildren {
 export function StatusView({ icon, title, description, children }: StatusViewProps) {
   const accent = useAccent();
   const { isLargeText } = useDisplay();
-  // The illustration gives way when it would push the actions off the screen.
+  // The illustration is omitted when it would push the actions off the screen.
   const { height } = useWindowDimensions();
   const hasIllustration = !isLargeText && height >= MIN_HEIGHT_WITH_ILLUSTRATION;
   const circleStyle = [styles.circle, { backgroundColor: getAccentTint(accent, 'decoration') }];

@@ -3,7 +3,7 @@ import { startPreviewSession, VIEWPORTS } from '@/dev/browser/previewSession';
 import { visitAllStates } from '@/dev/browser/scenarios';
 import { LOCALES } from '@/domain/enums';
 
-const WALK_TIMEOUT_MS = 600_000;
+const ALL_STATES_TIMEOUT_MS = 600_000;
 
 let session;
 beforeAll(async () => {
@@ -30,7 +30,7 @@ it.each(LOCALES)(
   async (locale) => {
     expect(await collectFaults({ locale, viewport: VIEWPORTS.smallPhone })).toEqual([]);
   },
-  WALK_TIMEOUT_MS,
+  ALL_STATES_TIMEOUT_MS,
 );
 
 it.each(['en', 'ar'])(
@@ -38,7 +38,7 @@ it.each(['en', 'ar'])(
   async (locale) => {
     expect(await collectFaults({ locale, viewport: VIEWPORTS.tablet })).toEqual([]);
   },
-  WALK_TIMEOUT_MS,
+  ALL_STATES_TIMEOUT_MS,
 );
 
 it('reports text that overflows its card', async () => {

@@ -8,7 +8,7 @@ interface ScenarioContext {
   captureState: (stateName: string) => Promise<void>;
 }
 
-/** A walk through the app from a fresh install. Screenshots and the layout test share the scenarios. */
+/** A sequence of user actions from a fresh install. Screenshots and the layout test share the scenarios. */
 export interface Scenario {
   name: string;
   route?: string;

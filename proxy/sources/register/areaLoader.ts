@@ -28,19 +28,19 @@ export class AreaLoader {
       const missingKeys = cache.findMissingQueries(zip).map(getQueryKey);
       if (missingKeys.every((key) => this.failedKeys.has(key))) break;
       this.startRequests(zip);
-      if (this.hasGivenUp() && !missingKeys.some((key) => this.pendingLoads.has(key))) break;
+      if (this.isFailureLimitReached() && !missingKeys.some((key) => this.pendingLoads.has(key))) break;
       await waitWithDeadline(Promise.race(this.pendingLoads.values()), deadlineAt);
     }
     return cache.getArea(zip) ?? cache.assembleArea(zip);
   }
 
-  private hasGivenUp(): boolean {
+  private isFailureLimitReached(): boolean {
     return this.failedKeys.size >= MAX_FAILURE_COUNT;
   }
 
   /** Fills the free request slots with the missing queries of `requiredZip`, then of the nearest ZIPs. */
   private startRequests(requiredZip: string): void {
-    if (this.hasGivenUp()) return;
+    if (this.isFailureLimitReached()) return;
     const { origin, radiusMi } = this.scope;
     this.unloadedZips ??= new Set(Array.from(iterateNearestZips(origin, radiusMi), ({ item }) => item.zip));
 
