@@ -69,5 +69,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlSurface,
   },
   large: { minHeight: sizes.largeControl },
-  tile: { minHeight: sizes.largeControl, flexDirection: 'column', gap: spacing.xs, paddingHorizontal: 0 },
+  tile: {
+    minHeight: sizes.largeControl,
+    flexDirection: 'column',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

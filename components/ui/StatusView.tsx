@@ -29,7 +29,7 @@ export function StatusView({ icon, title, description, children }: StatusViewPro
   useAnnouncement(title);
 
   return (
-    <View style={[commonStyles.stack, hasIllustration && styles.container]}>
+    <View style={[commonStyles.stack, hasIllustration ? styles.container : styles.compactContainer]}>
       {hasIllustration && (
         <View style={circleStyle}>
           <View style={circleStyle}>
@@ -48,6 +48,7 @@ export function StatusView({ icon, title, description, children }: StatusViewPro
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  compactContainer: { paddingVertical: spacing.md },
   circle: { alignSelf: 'center', padding: spacing.lg + spacing.xs, borderRadius: radii.full },
   actions: { marginTop: spacing.xs },
 });
