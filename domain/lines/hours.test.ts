@@ -9,7 +9,7 @@ function createSchedule(days, opens, closes, timeZone = 'America/New_York') {
   return { timeZone, intervals: [{ days, opens, closes }] };
 }
 
-function closedUntil(timestamp) {
+function createClosedStatus(timestamp) {
   return { kind: 'closed', nextOpening: new Date(timestamp) };
 }
 
@@ -26,13 +26,13 @@ describe('getOpenStatus', () => {
 
   // 2027-01-11 is a Monday.
   it.each([
-    ['before opening', '2027-01-11T09:59:59-08:00', closedUntil('2027-01-11T10:00-08:00')],
+    ['before opening', '2027-01-11T09:59:59-08:00', createClosedStatus('2027-01-11T10:00-08:00')],
     ['at opening', '2027-01-11T10:00-08:00', OPEN],
     ['just before closing', '2027-01-11T17:59:59-08:00', OPEN],
-    ['at closing', '2027-01-11T18:00-08:00', closedUntil('2027-01-12T10:00-08:00')],
-    ['on Friday night', '2027-01-15T20:00-08:00', closedUntil('2027-01-18T10:00-08:00')],
-    ['before daylight saving time', '2027-03-13T12:00-08:00', closedUntil('2027-03-15T10:00-07:00')],
-    ['before standard time', '2027-11-06T12:00-07:00', closedUntil('2027-11-08T10:00-08:00')],
+    ['at closing', '2027-01-11T18:00-08:00', createClosedStatus('2027-01-12T10:00-08:00')],
+    ['on Friday night', '2027-01-15T20:00-08:00', createClosedStatus('2027-01-18T10:00-08:00')],
+    ['before daylight saving time', '2027-03-13T12:00-08:00', createClosedStatus('2027-03-15T10:00-07:00')],
+    ['before standard time', '2027-11-06T12:00-07:00', createClosedStatus('2027-11-08T10:00-08:00')],
   ])('evaluates weekday hours %s', (_name, now, expectedStatus) => {
     const days = ['mon', 'tue', 'wed', 'thu', 'fri'];
     const schedule = createSchedule(days, '10:00', '18:00', 'America/Los_Angeles');
@@ -43,8 +43,8 @@ describe('getOpenStatus', () => {
   it.each([
     ['2027-01-16T23:00-05:00', OPEN],
     ['2027-01-17T00:30-05:00', OPEN],
-    ['2027-01-17T04:00-05:00', closedUntil('2027-01-23T22:00-05:00')],
-    ['2027-01-16T00:30-05:00', closedUntil('2027-01-16T22:00-05:00')],
+    ['2027-01-17T04:00-05:00', createClosedStatus('2027-01-23T22:00-05:00')],
+    ['2027-01-16T00:30-05:00', createClosedStatus('2027-01-16T22:00-05:00')],
   ])('evaluates an overnight Saturday interval at %s', (now, expectedStatus) => {
     expect(getOpenStatus(createSchedule(['sat'], '22:00', '04:00'), new Date(now))).toEqual(expectedStatus);
   });
@@ -61,7 +61,7 @@ describe('getOpenStatus', () => {
       new Date('2027-03-14T01:00-05:00'),
     );
 
-    expect(status).toEqual(closedUntil('2027-03-14T03:00-04:00'));
+    expect(status).toEqual(createClosedStatus('2027-03-14T03:00-04:00'));
   });
 
   it('opens a week later when daylight saving time skips the whole interval', () => {
@@ -70,7 +70,7 @@ describe('getOpenStatus', () => {
       new Date('2027-03-07T12:00-05:00'),
     );
 
-    expect(status).toEqual(closedUntil('2027-03-21T02:15-04:00'));
+    expect(status).toEqual(createClosedStatus('2027-03-21T02:15-04:00'));
   });
 
   it('stays open during the repeated hour when standard time starts', () => {
@@ -110,7 +110,7 @@ describe('getOpenStatus with a platform date formatter', () => {
       (time) => dateFormat.format(time) + separator + timeFormat.format(time),
     );
 
-    expect(status).toEqual(closedUntil('2027-01-11T10:00-05:00'));
+    expect(status).toEqual(createClosedStatus('2027-01-11T10:00-05:00'));
   });
 
   it('returns unknown when the formatter throws', () => {
@@ -170,7 +170,7 @@ describe('getOpenStatus properties', () => {
         }
 
         expect(getOpenStatus(weeklySchedule, new Date(now))).toEqual(
-          isOpen(now) ? OPEN : closedUntil(nextOpening),
+          isOpen(now) ? OPEN : createClosedStatus(nextOpening),
         );
       }),
       { seed: 988, numRuns: 1000 },

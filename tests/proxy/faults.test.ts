@@ -28,7 +28,7 @@ function sendBody(body) {
   return (_params, response) => response.end(typeof body === 'string' ? body : JSON.stringify(body));
 }
 
-function neverRespond() {}
+function leaveRequestPending() {}
 
 function sendSlowly(_params, response) {
   const timer = setInterval(() => response.write(' '), 50);
@@ -41,7 +41,7 @@ function dropConnection(_params, response) {
 
 const COMMON_FAULTS = [
   ['refuses the connection', null],
-  ['hangs', neverRespond],
+  ['hangs', leaveRequestPending],
   ['throttles its response', sendSlowly],
   ['drops the connection', dropConnection],
   ['answers 403', sendStatus(403)],
@@ -115,7 +115,7 @@ describe.each([
       searchTimeoutMs: 2000,
       sourceOptions: { requestTimeoutMs: 600_000 },
     });
-    proxy[stubName].handler = neverRespond;
+    proxy[stubName].handler = leaveRequestPending;
 
     expect(await proxy.search(buildCareRequest())).toMatchObject({
       partial: true,
